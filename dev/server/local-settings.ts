@@ -1,0 +1,8 @@
+/** What a server on this machine needs besides its database and mail server. The secret guards nothing real. */
+export const LOCAL_ENVIRONMENT = {
+  APP_SECRET: 'machiakari-development-secret-never-for-real-use',
+  PUBLIC_URL: 'http://localhost:3000',
+  MAIL_FROM: 'Machiakari <no-reply@machiakari.test>',
+  OPERATOR_NAME: 'Machiakari (development)',
+  OPERATOR_CONTACT: 'support@machiakari.test',
+};

@@ -1,0 +1,1 @@
+export type ClipTables = Record<never, never>;

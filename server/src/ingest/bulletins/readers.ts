@@ -1,0 +1,3 @@
+import type { Reader } from '../reader';
+
+export const BULLETIN_READERS: Reader[] = [];

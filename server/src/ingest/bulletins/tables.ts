@@ -1,0 +1,1 @@
+export type BulletinTables = Record<never, never>;

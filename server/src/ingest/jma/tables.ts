@@ -1,0 +1,1 @@
+export type JmaTables = Record<never, never>;

@@ -1,0 +1,3 @@
+import type { Commands } from '../admin-context';
+
+export const placeCommands: Commands = () => {};
