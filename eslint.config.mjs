@@ -65,8 +65,12 @@ export default defineConfig(
     },
   },
   {
-    // Pages that the server draws use Preact, which takes HTML's own attribute names.
-    files: ['{server,dev/server}/**/*.tsx'],
-    rules: { 'react/no-unknown-property': 'off' },
+    // This code runs in Node, not through Metro, and draws pages with Preact, which takes HTML's attribute names.
+    files: ['{server,dev/server,test,bench}/**'],
+    rules: {
+      'react/no-unknown-property': 'off',
+      'expo/no-env-var-destructuring': 'off',
+      'expo/no-dynamic-env-var': 'off',
+    },
   },
 );

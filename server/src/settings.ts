@@ -34,6 +34,10 @@ const settingsSchema = z.object({
   RATE_LIMIT_PER_MINUTE: count.default(1200).describe('a whole number, 1 or more'),
   SIGN_IN_LIMIT_PER_HOUR: count.default(60).describe('a whole number, 1 or more'),
   TRUSTED_PROXIES: z.string().optional(),
+  MAP_STYLE_URL: z
+    .url({ protocol: /^https?$/ })
+    .optional()
+    .describe('the address of a MapLibre style that you host'),
   LOG_LEVEL: z
     .enum(['debug', 'info', 'warn', 'error', 'silent'])
     .default('info')
