@@ -9,6 +9,9 @@ export const SETTING_TERMS = {
   station: { ja: '駅・車内', en: 'Station or transport' },
   shop: { ja: '店舗・施設', en: 'Shop or facility' },
   parking: { ja: '駐車場・駐輪場', en: 'Parking' },
+  riverside: { ja: '河川敷・水辺', en: 'Riverside' },
+  farmland: { ja: '田畑', en: 'Farmland' },
+  woodland: { ja: '山林', en: 'Woodland' },
 } as const satisfies Record<string, Localised>;
 
 export const VEHICLE_TERMS = {
