@@ -4,9 +4,22 @@ import type { LatLng } from '@machiakari/core/geo';
 import type { Db } from '../db/connect';
 import type { Gazetteer, Within } from '../places/gazetteer';
 
+/** A row that has content, with its cells trimmed. It may have fewer or more cells than the header. */
+export interface Row {
+  line: number;
+  cells: string[];
+}
+
+/** Each loop over `rows` starts from the top, so a reader can survey a table before it reads it. */
+export interface Table {
+  kind: 'table';
+  header: string[];
+  rows: AsyncIterable<Row>;
+}
+
 /** A file once it is unpacked and decoded. `line` is where a row starts, or an item's position in a JSON array. */
 export type Document =
-  | { kind: 'table'; header: string[]; rows: AsyncIterable<{ line: number; cells: string[] }> }
+  | Table
   | { kind: 'json'; first: unknown; items: AsyncIterable<{ line: number; value: unknown }> }
   | { kind: 'xml'; root: string; text: string };
 
@@ -43,11 +56,26 @@ export interface IncidentRecord {
   status?: { state: RecordState; note?: string; at?: Date };
   /** Stored, but never notifies, however recent it is. */
   quiet?: boolean;
+  /**
+   * Names the whole set of which the file is a new edition: stored records of that set that the file lacks are
+   * withdrawn. Records that share a key within an edition are separate incidents, told apart by their repeat number.
+   */
+  edition?: string;
+  /** Of two records with this key, the one published later holds, whichever is imported last. */
+  versioned?: boolean;
+  /** The texts are put together from code tables, so there is nothing in them to redact. */
+  coded?: boolean;
 }
 
 /** What became of one row, mail or entry. Every one that is read has exactly one outcome. */
 export type Reading =
-  | { outcome: 'record'; line: number; record: IncidentRecord }
+  | {
+      outcome: 'record';
+      line: number;
+      record: IncidentRecord;
+      /** Further records that this row changes. They are stored like any other, but left out of the counts. */
+      others?: IncidentRecord[];
+    }
   | { outcome: 'skipped' | 'rejected'; line: number; reason: string };
 
 /** What the operator, or a scheduled source's definition, says about a file. */
@@ -55,6 +83,8 @@ export interface ReadOptions extends Within {
   sourceName?: string;
   sourceUrl?: string;
   category?: string;
+  /** For a table whose columns have unusual names: the header, or headers, of each field. */
+  columns?: Record<string, string | string[]>;
 }
 
 export interface ReadContext {

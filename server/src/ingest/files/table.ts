@@ -1,0 +1,47 @@
+import type { Row, Table } from '../reader';
+
+export type HeaderTest = (cells: string[]) => boolean;
+
+/** How many filled rows are looked at to find the header. */
+export const OPENING_ROWS = 30;
+
+/** Trims the cells in place, and says whether any is left with content. */
+export function trimCells(cells: string[]): boolean {
+  let filled = false;
+  for (let index = 0; index < cells.length; index++) {
+    if ((cells[index] = cells[index]!.trim())) filled = true;
+  }
+  return filled;
+}
+
+/** The number of different names in a row, or 0 if a cell begins like a number or a date. */
+function labelCount({ cells }: Row): number {
+  return cells.some((cell) => /^\d[^\p{L}]*$/u.test(cell)) ? 0 : new Set(cells.filter(Boolean)).size;
+}
+
+/**
+ * Finds the header below any title rows: the first row that the caller knows, else the first that looks like column
+ * names. Of several ways to split a file into cells, the one with the highest `fit` is right.
+ */
+export function findHeader(opening: Row[], isHeader?: HeaderTest): { header: Row; fit: number } | undefined {
+  const known = opening.find(({ cells }) => isHeader?.(cells));
+  if (known) return { header: known, fit: 1 - 1 / (known.cells.length + 1) };
+  const header =
+    opening.find((row) => labelCount(row) > 2) ?? opening.find((row) => labelCount(row) > 1) ?? opening[0];
+  return header && { header, fit: -1 / (labelCount(header) + 1) };
+}
+
+/** The table below a header. `batches` starts from the top each time, so the rows can be gone through again. */
+export function tableBelow(header: Row, batches: () => AsyncIterable<Row[]> | Iterable<Row[]>): Table {
+  return {
+    kind: 'table',
+    header: header.cells,
+    rows: {
+      async *[Symbol.asyncIterator]() {
+        for await (const batch of batches()) {
+          for (const row of batch) if (row.line > header.line) yield row;
+        }
+      },
+    },
+  };
+}
