@@ -1,0 +1,5 @@
+import type { PushChannel } from '@/types/push';
+
+export function phonePush(): PushChannel {
+  return {};
+}

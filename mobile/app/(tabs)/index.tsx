@@ -1,0 +1,5 @@
+import { MembersOnly } from '@/components/shell/MembersOnly';
+
+export default function Route() {
+  return <MembersOnly title="me" icon="radar" invitation="Sign in to watch an area" />;
+}

@@ -1,0 +1,13 @@
+import { createContext, use, type Context } from 'react';
+
+/** A context with no default, and the hook that reads it. */
+export function requiredContext<Value>(name: string): [Context<Value | null>, () => Value] {
+  const context = createContext<Value | null>(null);
+  function useValue() {
+    'use no memo';
+    const value = use(context);
+    if (value === null) throw new Error(`${name} is used outside its provider`);
+    return value;
+  }
+  return [context, useValue];
+}

@@ -1,0 +1,3 @@
+export function useTabCounts(): { watches?: number; inbox?: number } {
+  return {};
+}

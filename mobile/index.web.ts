@@ -1,0 +1,4 @@
+import { browserParts } from '@/platform/browser-parts';
+import { startApp } from '@/start-app';
+
+startApp(browserParts(location.origin));

@@ -1,0 +1,3 @@
+import type { NotificationAccess } from '@/types/push';
+
+export const deviceNotifications: NotificationAccess = {};

@@ -1,0 +1,54 @@
+import NetInfo from '@react-native-community/netinfo';
+import { File, Paths } from 'expo-file-system';
+import * as SecureStore from 'expo-secure-store';
+import { shareAsync } from 'expo-sharing';
+import { openDatabaseAsync } from 'expo-sqlite';
+import Storage from 'expo-sqlite/kv-store';
+import { openBrowserAsync } from 'expo-web-browser';
+import { Linking } from 'react-native';
+import type { AppParts, MemberParts } from '@/types/app-parts';
+import type { PushChannel } from '@/types/push';
+import { deviceLocator } from './locator';
+import { deviceNotifications } from './notifications';
+import { PhoneMap } from './PhoneMap';
+import { devicePhotos } from './photos';
+
+const SESSION_KEY = 'session';
+const THIS_DEVICE_ONLY = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
+
+const member: MemberParts = {
+  vault: {
+    read: () => SecureStore.getItemAsync(SESSION_KEY),
+    write: (secret) => SecureStore.setItemAsync(SESSION_KEY, secret, THIS_DEVICE_ONLY),
+    clear: () => SecureStore.deleteItemAsync(SESSION_KEY),
+  },
+  openDatabase: () => openDatabaseAsync('machiakari.db'),
+  photos: devicePhotos,
+  notifications: deviceNotifications,
+  async offerFile({ name, type, text }) {
+    const file = new File(Paths.cache, name);
+    file.create({ overwrite: true });
+    file.write(text);
+    await shareAsync(file.uri, { mimeType: type });
+  },
+};
+
+/** The app's outside parts on iOS and Android. */
+export function phoneParts(apiUrl: string, push?: PushChannel): AppParts {
+  // NetInfo would otherwise poll a server of Google's. The app learns from its own requests whether ours answers.
+  NetInfo.configure({ reachabilityUrl: `${apiUrl}/health`, reachabilityShouldRun: () => false });
+  return {
+    apiUrl,
+    MapSurface: PhoneMap,
+    locator: deviceLocator,
+    keyValues: {
+      getItem: (key) => Storage.getItemSync(key),
+      setItem: (key, value) => Storage.setItemSync(key, value),
+    },
+    watchNetwork: (listener) =>
+      NetInfo.addEventListener(({ isConnected }) => listener(isConnected !== false)),
+    openPage: (url) => openBrowserAsync(url),
+    openSystemSettings: () => Linking.openSettings(),
+    member: { ...member, push },
+  };
+}

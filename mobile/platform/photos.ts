@@ -1,0 +1,3 @@
+import type { PhotoSource } from '@/types/photos';
+
+export const devicePhotos: PhotoSource = {};

@@ -1,0 +1,1 @@
+export const CLIP_TABLES = `select 1`;

@@ -1,0 +1,1 @@
+export const POST_TABLES = `select 1`;

@@ -1,0 +1,1 @@
+export type MapSurfaceProps = Record<never, never>;

@@ -1,0 +1,2 @@
+export type NotificationAccess = Record<never, never>;
+export type PushChannel = Record<never, never>;
