@@ -1,0 +1,3 @@
+export function alertStandIns() {
+  return { parts: { notifications: {} } };
+}

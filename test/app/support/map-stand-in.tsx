@@ -1,0 +1,3 @@
+export function mapStandIn() {
+  return { MapSurface: () => null };
+}

@@ -1,0 +1,3 @@
+export function fakeAccounts(_world) {
+  return { routes: {} };
+}

@@ -1,0 +1,3 @@
+export function fakeClips(_world) {
+  return { routes: {} };
+}

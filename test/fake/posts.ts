@@ -1,0 +1,3 @@
+export function fakePosts(_world) {
+  return { routes: {} };
+}

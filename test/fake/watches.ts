@@ -1,0 +1,3 @@
+export function fakeWatches(_world) {
+  return { routes: {} };
+}
