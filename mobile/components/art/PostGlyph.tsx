@@ -1,0 +1,13 @@
+import { drawGlyph } from '@machiakari/core/art/glyph';
+import { POST_GLYPHS } from '@machiakari/core/art/post-glyphs';
+import { Picture } from './Picture';
+
+interface Props {
+  type: keyof typeof POST_GLYPHS;
+  size: number;
+  color: string;
+}
+
+export function PostGlyph({ type, size, color }: Props) {
+  return <Picture drawing={drawGlyph(POST_GLYPHS[type], color)} size={size} />;
+}
