@@ -13,6 +13,13 @@ const light = {
   text: '#1C1A14',
   secondaryText: '#5F5A4A',
   destructive: '#B3261E',
+  good: '#2C6E31',
+  /** Header bands and notices. */
+  tint: '#F4DFB6',
+  warningTint: '#F5DCCB',
+  unread: '#FBEBCB',
+  /** The edge of a field or button, which unlike a hairline reaches 3:1. */
+  outline: '#857E66',
 };
 
 export type Palette = typeof light;
@@ -28,6 +35,11 @@ const dark: Palette = {
   text: '#F0EDE0',
   secondaryText: '#B5B09C',
   destructive: '#FF8A80',
+  good: '#86CF8B',
+  tint: '#3A2F1E',
+  warningTint: '#3D2723',
+  unread: '#332C20',
+  outline: '#7D7A6C',
 };
 
 export const PALETTES: Record<ThemeName, Palette> = { light, dark };

@@ -11,16 +11,10 @@ export function faded(colour: string, opacity: number): string {
   );
 }
 
-const EXTRAS = {
-  light: { tint: '#F4DFB6', unread: '#FBEBCB', outline: '#857E66', good: '#2C6E31', warningTint: '#F5DCCB' },
-  dark: { tint: '#3A2F1E', unread: '#332C20', outline: '#7D7A6C', good: '#86CF8B', warningTint: '#3D2723' },
-};
-
 function themeOf(name: ThemeName) {
   const shade = name === 'dark' ? '#000000' : '#3D2F10';
   return {
     ...PALETTES[name],
-    ...EXTRAS[name],
     name,
     badge: PALETTES.light.destructive,
     onFill: '#FFFFFF',

@@ -1,6 +1,6 @@
+import { queryString } from '@machiakari/core/query-string';
 import { useDisplay } from '@/context/DisplayContext';
 import { useParts } from '@/context/PartsContext';
-import { queryString } from '@/services/http';
 
 /** Opens one of the server's pages, such as `/terms`, in the in-app browser, in the app's language and theme. */
 export function useOpenPage(): (path: string, params?: object) => void {

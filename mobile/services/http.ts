@@ -1,6 +1,7 @@
 import { refusalSchema } from '@machiakari/core/api/common';
 import type { Language } from '@machiakari/core/language';
 import { LIMITS } from '@machiakari/core/limits';
+import { queryString } from '@machiakari/core/query-string';
 import axios, { type AxiosError, type AxiosInstance } from 'axios';
 import type { AppParts } from '@/types/app-parts';
 
@@ -68,12 +69,4 @@ export function createHttp(
     },
   );
   return http;
-}
-
-/** Lists become `a,b`; what is empty or missing is left out. */
-export function queryString(params: object): string {
-  return Object.entries(params)
-    .filter(([, value]) => String(value ?? '') !== '')
-    .map(([name, value]) => `${name}=${encodeURIComponent(String(value))}`)
-    .join('&');
 }

@@ -1,7 +1,7 @@
+import { queryString } from '@machiakari/core/query-string';
 import { AxiosError } from 'axios';
 import { act, renderRouter, screen, waitFor } from 'expo-router/testing-library';
 import { AppProviders } from '@/context/AppProviders';
-import { queryString } from '@/services/http';
 import { keepSession } from '@/storage/session';
 import { createFakeApi, FAKE_URL } from '../../fake/api';
 import { alertStandIns } from './alert-stand-ins';

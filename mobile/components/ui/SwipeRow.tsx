@@ -1,0 +1,85 @@
+import { useState, type PropsWithChildren } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import { themed, useStyles } from '@/hooks/use-theme';
+import type { Action } from './Button';
+import { Icon } from './Icon';
+import { Touchable } from './Touchable';
+
+const ACTION_WIDTH = 72;
+const OPEN_OFFSET = -(ACTION_WIDTH + 8);
+const FULL_SWIPE = -180;
+
+/**
+ * A swipe to the left reveals the action, and a long one carries it out. The action is always there for a keyboard
+ * or a screen reader.
+ */
+export function SwipeRow({ action, children }: PropsWithChildren<{ action: Required<Action> }>) {
+  const styles = useStyles(sheets);
+  const [open, setOpen] = useState(false);
+  const [dragging, setDragging] = useState(false);
+  const offset = useSharedValue(0);
+  const slid = useAnimatedStyle(() => ({ transform: [{ translateX: offset.value }] }));
+
+  function settle(opened: boolean) {
+    setOpen(opened);
+    offset.set(withTiming(opened ? OPEN_OFFSET : 0, { duration: 160 }));
+  }
+
+  const rest = open ? OPEN_OFFSET : 0;
+  const swipe = Gesture.Pan()
+    .runOnJS(true)
+    .activeOffsetX([-12, 12])
+    .failOffsetY([-12, 12])
+    .onStart(() => setDragging(true))
+    .onUpdate(({ translationX }) => offset.set(Math.min(0, rest + translationX)))
+    .onEnd(({ translationX }, finished) => {
+      const reached = finished ? rest + translationX : rest;
+      setDragging(false);
+      settle(reached < OPEN_OFFSET / 2 && reached > FULL_SWIPE);
+      if (reached <= FULL_SWIPE) action.onPress();
+    });
+
+  return (
+    <View>
+      <GestureDetector gesture={swipe} touchAction="pan-y">
+        <Animated.View style={[styles.row, slid]}>
+          {children}
+          {/* Takes the release that ends a drag, which would otherwise press the row, and the tap that closes it. */}
+          {(open || dragging) && (
+            <View
+              onStartShouldSetResponder={() => true}
+              onResponderRelease={() => dragging || settle(false)}
+              style={StyleSheet.absoluteFill}
+            />
+          )}
+        </Animated.View>
+      </GestureDetector>
+      <Touchable
+        aria-label={action.label}
+        onPress={action.onPress}
+        onFocus={() => settle(true)}
+        onBlur={() => settle(false)}
+        style={[styles.action, (open || dragging) && styles.revealed]}
+      >
+        {(open || dragging) && <Icon name={action.icon} size={26} tone="onFill" />}
+      </Touchable>
+    </View>
+  );
+}
+
+const sheets = themed((theme) => ({
+  row: { zIndex: 1 },
+  action: {
+    position: 'absolute',
+    top: 0,
+    right: 0,
+    bottom: 0,
+    width: ACTION_WIDTH,
+    borderRadius: 16,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  revealed: { backgroundColor: theme.badge },
+}));
