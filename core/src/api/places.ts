@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { latSchema, lngSchema, numeric, optionalParam } from './common';
 
 export const PLACE_KINDS = ['prefecture', 'municipality', 'town', 'station', 'school', 'postcode'] as const;
 
@@ -15,3 +16,16 @@ export const placeSchema = z.object({
   lng: z.number(),
 });
 export type Place = z.infer<typeof placeSchema>;
+
+export const PLACE_SEARCH_LIMITS = { typedLength: 200, candidates: { usual: 10, most: 500 } } as const;
+
+const { typedLength, candidates } = PLACE_SEARCH_LIMITS;
+
+export const geocodeQuerySchema = z.object({
+  q: z.string().max(typedLength),
+  lat: optionalParam(numeric(latSchema)).describe('With lng, ranks places near this point higher'),
+  lng: optionalParam(numeric(lngSchema)),
+  limit: numeric(z.number().int().min(1).max(candidates.most)).default(candidates.usual),
+});
+
+export const reverseGeocodeQuerySchema = z.object({ lat: numeric(latSchema), lng: numeric(lngSchema) });
