@@ -41,6 +41,10 @@ export const SHAPES: ReadonlyMap<string, CatalogueShape> = new Map(
   ),
 );
 
+export function shapeNamed(name: ShapeName): CatalogueShape {
+  return SHAPES.get(name) as CatalogueShape;
+}
+
 /** A server may be newer than the app: an unknown shape gives null, and an unknown colour counts as unstated. */
 export function itemOf(itemId: string) {
   const [name = '', colour = ''] = itemId.split(':');

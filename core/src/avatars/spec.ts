@@ -25,6 +25,9 @@ export const avatarSpecSchema = z.object({
   seed: z.string(),
   items: z.array(itemSchema),
   person: personSchema.optional().describe('What the report states. It is put in words and never drawn'),
-  others: z.boolean().optional().describe('True if the report goes on to describe further people'),
+  others: z
+    .boolean()
+    .optional()
+    .describe('True if the report tells of several people, of whom this is the first'),
 });
 export type AvatarSpec = z.infer<typeof avatarSpecSchema>;
