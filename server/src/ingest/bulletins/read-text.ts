@@ -1,28 +1,97 @@
-import type { Gazetteer, Within } from '../../places/gazetteer';
+import type { Gazetteer } from '../../places/gazetteer';
 import type { IncidentRecord } from '../reader';
+import { redact } from '../redact';
+import { accountOf, toldIn, type Account } from './text/account';
+import { readAttributes, readPartOfDay } from './text/attributes';
+import { AREA_BANNER } from './text/boilerplate';
+import { categoryFor, titleFor, topicOf } from './text/category';
+import { leadOf } from './text/lead';
+import { readPlace, type Whereabouts } from './text/place';
+import { tidy, withoutSpeech } from './text/sentences';
+import { mentionsTime, momentOf, readTime } from './text/time';
+import { readVictim } from './text/victims';
 
-export interface ReportText extends Within {
+export interface ReportText extends Whereabouts {
   title: string;
   body: string;
   publishedAt: Date;
+  /** The text is known to concern an incident, so it is never taken for a notice. */
+  certain?: boolean;
 }
 
 export type TextReading = Pick<
   IncidentRecord,
-  'summary' | 'occurredAt' | 'timePrecision' | 'place' | 'attributes'
+  'title' | 'summary' | 'occurredAt' | 'timePrecision' | 'place' | 'attributes'
 > & {
-  /** Null where the text tells of no incident. */
+  /** Null where the text tells of no incident. The title is then empty. */
   category: string | null;
 };
 
+/** Animals, fires and weather have bystanders and witnesses, who are not victims. */
+const WITHOUT_VICTIMS = new Set([
+  'animal_sighting',
+  'fire',
+  'weather_disaster',
+  'daily_life',
+  'drugs',
+  'adult_entertainment',
+]);
+const INTRODUCES_LIST = /地区|地域|場所|(?:以下|下記|次)の(?:とおり|通り)/;
+
+/** The sentence that announces a list of places, and the items below it. */
+function placeList({ statements }: Account): string {
+  const start = statements.findIndex(({ field, told }) => field === null && INTRODUCES_LIST.test(told));
+  const list = start < 0 ? [] : statements.slice(start);
+  const end = list.findIndex(
+    ({ field, told }, index) =>
+      index > 0 && (field !== null || (told.endsWith('。') && !INTRODUCES_LIST.test(told))),
+  );
+  return (end < 0 ? list : list.slice(0, end)).map(({ told }) => told).join('\n');
+}
+
 /** What a report in free Japanese text says happened, when, where and to whom. */
-export function readText(text: ReportText, _gazetteer: Gazetteer): TextReading {
+export function readText(report: ReportText, gazetteer: Gazetteer): TextReading {
+  const { publishedAt, certain, prefecture, municipalityCode, served } = report;
+  const [title, body] = [tidy(report.title), tidy(report.body)];
+  const account = accountOf(body);
+  const lead = leadOf(account, title, body.length);
+
+  const [when, where] = [toldIn(account, 'time'), toldIn(account, 'place')];
+  const told = [lead.text, toldIn(account, 'kind', 'victim'), when && toldIn(account, 'story')]
+    .join('\n')
+    .trim();
+  const story = toldIn(account, null, 'story', 'kind');
+  const topic = lead.isEvent || certain ? topicOf(told, title, story, account.text) : null;
+  const victim = readVictim(`${told || story}\n${/子供|子ども/.exec(withoutSpeech(title))?.[0] ?? ''}`);
+  const category = topic && categoryFor(topic, victim);
+
+  const timed = [when, lead.text, title, ...story.split('\n')].find(mentionsTime) ?? lead.text;
+  const stated = readTime(timed, publishedAt);
+  const banner = AREA_BANNER.exec(body)?.[1] ?? '';
+  // The comma keeps the gazetteer from reading the end of one line and the start of the next as one name.
+  const scene = [banner, lead.text, where, placeList(account)]
+    .filter(Boolean)
+    .join('\n')
+    .replaceAll('\n', '、');
+  const evidence = {
+    event: `${told}\n${where}`,
+    story: `${told}\n${story}`,
+    vehicle: toldIn(account, 'vehicle'),
+    looks: toldIn(account, 'looks'),
+  };
+
   return {
-    category: null,
-    summary: text.body,
-    occurredAt: null,
-    timePrecision: 'unknown',
-    place: {},
-    attributes: [],
+    category,
+    title: topic ? redact(titleFor(topic, victim, told)) : '',
+    summary: redact(
+      lead.text.startsWith(`${title}\n`) ? `${title}\n${account.text}`.trim() : account.text || title || body,
+    ),
+    ...momentOf(stated, publishedAt),
+    place: readPlace([scene, title, story], { prefecture, municipalityCode, served }, gazetteer),
+    attributes: [
+      ...(WITHOUT_VICTIMS.has(category ?? '') ? [] : victim.attributes),
+      ...(stated.clock ? [] : readPartOfDay(timed)),
+      ...readAttributes(category ?? '', evidence),
+    ],
   };
 }

@@ -1,0 +1,105 @@
+import { categoryOf } from '@machiakari/core/categories';
+import { MINUTE_MS, jstDay } from '@machiakari/core/time';
+import type { Gazetteer } from '../../../places/gazetteer';
+import type { IncidentRecord } from '../../reader';
+import { townOf, type Entry } from './entry';
+import type { Reference } from './read-follow-up';
+
+/** A send time that was typed by hand is about this far off at most. */
+const SLACK_MINUTES = 60;
+/** A closure names the offence as it was charged, which need not be how it was first reported. */
+const AGAINST_PEOPLE = new Set(['people', 'sexual', 'violence']);
+
+/** How surely a candidate is the bulletin meant. Each grade leaves room below the next for what else agrees. */
+const GRADES = { none: 0, sameKind: 100, sameTown: 200, sameSubject: 300, citedMinute: 400, sameEntry: 500 };
+
+function agreement(told: IncidentRecord | null, original: IncidentRecord | undefined): number {
+  if (!told || !original) return 0;
+  const [when, then] = [told.occurredAt, original.occurredAt];
+  return (
+    (when && then && jstDay(when) === jstDay(then) ? 16 : 0) +
+    (when && when.getTime() === then?.getTime() ? 8 : 0) +
+    (told.place.address === original.place.address ? 4 : 0) +
+    (told.category === original.category ? 2 : 0) +
+    (told.title === original.title ? 1 : 0)
+  );
+}
+
+function eventGrade(
+  told: IncidentRecord,
+  original: IncidentRecord,
+  entry: Entry,
+  gazetteer: Gazetteer,
+): number {
+  const [town, originalTown] = [townOf(told, gazetteer), townOf(original, gazetteer)];
+  const sameKind = told.category === original.category;
+  if (town && originalTown) {
+    const akin =
+      sameKind || [told, original].every(({ category }) => AGAINST_PEOPLE.has(categoryOf(category).family));
+    const [here = '', there = ''] = [told.place.address, original.place.address];
+    const sameBlock = here.startsWith(there) || there.startsWith(here);
+    // That an arrest was never reported can be a slip, but a warning of calls is not the fraud that was solved.
+    const possible =
+      !entry.followUp?.neverSent || (sameKind && told.category !== 'fraud' && told.occurredAt !== null);
+    return town === originalTown && sameBlock && akin && possible ? GRADES.sameTown : GRADES.none;
+  }
+  const [area, originalArea] = [told, original].map(
+    ({ place }) => gazetteer.locate(place.address ?? '', place)?.municipalityCode,
+  );
+  return sameKind && (!area || area === originalArea) && !entry.followUp?.neverSent
+    ? GRADES.sameKind
+    : GRADES.none;
+}
+
+function gradeOf(
+  { minute, subject, standIn }: Reference,
+  entry: Entry,
+  candidate: Entry,
+  gazetteer: Gazetteer,
+) {
+  if (candidate.key === entry.key) return candidate.record ? GRADES.sameEntry : GRADES.none;
+  if (candidate.sentAt > entry.sentAt) return GRADES.none;
+
+  const gap =
+    minute === undefined ? null : Math.abs(Math.floor(candidate.sentAt.getTime() / MINUTE_MS) - minute);
+  if (candidate.sender === entry.sender) {
+    if (gap === 0) return GRADES.citedMinute + (subject === candidate.subject ? 32 : 0);
+    if (subject === candidate.subject && (gap ?? 0) <= SLACK_MINUTES) return GRADES.sameSubject;
+  }
+  if (!standIn || !candidate.record) return GRADES.none;
+  const grade = eventGrade(standIn, candidate.record, entry, gazetteer);
+  // Where the cited minute finds nothing, only the very same event will do.
+  const sameEvent =
+    grade === GRADES.sameTown && standIn.occurredAt?.getTime() === candidate.record.occurredAt?.getTime();
+  return minute === undefined || sameEvent ? grade : GRADES.none;
+}
+
+export interface Match {
+  original: Entry | undefined;
+  /** All that could be meant. Any of them may have been taken for the original before the others were known. */
+  rivals: Entry[];
+}
+
+/** The bulletin that a reference means. Closing the wrong incident is worse than closing none, so a weak tie is no match. */
+export function matchOriginal(
+  reference: Reference,
+  entry: Entry,
+  candidates: Entry[],
+  gazetteer: Gazetteer,
+): Match {
+  const ranked = candidates
+    .map((candidate) => ({ candidate, grade: gradeOf(reference, entry, candidate, gazetteer) }))
+    .filter(({ grade }) => grade > GRADES.none)
+    .map(({ candidate, grade }) => ({
+      candidate,
+      score: grade + agreement(reference.standIn, candidate.record),
+    }))
+    .sort((a, b) => b.score - a.score || bySendTime(b.candidate, a.candidate));
+  const [best, next] = ranked;
+  const unsure = best && best.score < GRADES.sameTown && best.score === next?.score;
+  return { original: unsure ? undefined : best?.candidate, rivals: ranked.map(({ candidate }) => candidate) };
+}
+
+export function bySendTime(a: Entry, b: Entry): number {
+  return a.sentAt.getTime() - b.sentAt.getTime() || (a.id < b.id ? -1 : 1);
+}

@@ -1,0 +1,71 @@
+import type { Place } from '@machiakari/core/api/places';
+import type { Gazetteer, Within } from '../../../places/gazetteer';
+import type { StatedPlace } from '../../reader';
+
+/** What the sender of a text tells of where it happened. */
+export interface Whereabouts extends Within {
+  /** The codes of the municipalities that the sender serves, where that is known. */
+  served?: string[];
+}
+
+/** A name that stands for an office, a direction or somebody's home, and not for the scene. */
+const NOT_THE_SCENE = /^(?:役[所場]|長|職員|民|議|消防|警察|教育|方[面向]|在住|居住|に住|にお住|から来)/;
+/** Stands in for a town's name while the gazetteer has none, so that the import can ask for them. */
+const TOWN_LIKE = /^(?![内全のでにはをとやがへ])[^\s、。〓(のでに]{1,20}/;
+
+interface Mention {
+  place: Place;
+  following: string;
+}
+
+/** A bare town name that two of the served municipalities share could be either, and is left out. */
+function mentionsIn(text: string, { served = [], ...within }: Whereabouts, gazetteer: Gazetteer): Mention[] {
+  const scopes =
+    served.length > 0 ? served.map((municipalityCode) => ({ ...within, municipalityCode })) : [within];
+  const found = scopes.flatMap((scope) => gazetteer.findIn(text, scope));
+  const byStart = new Map<number, Mention | null>();
+  for (const { place, start, end } of found.sort((a, b) => a.start - b.start)) {
+    const agreed = !byStart.has(start) || byStart.get(start)?.place.name === place.name;
+    byStart.set(start, agreed ? { place, following: text.slice(end, end + 20) } : null);
+  }
+  return [...byStart.values()]
+    .filter((mention) => mention !== null)
+    .filter(({ place }) => place.municipalityCode);
+}
+
+function addressesOf(mentions: Mention[], gazetteer: Gazetteer): string[] {
+  const names = mentions.map(({ place, following }) =>
+    gazetteer.hasTowns ? place.name : place.name + (TOWN_LIKE.exec(following)?.[0] ?? ''),
+  );
+  return [...new Set(names)];
+}
+
+export function placeAt(addresses: string[]): StatedPlace {
+  return addresses.length > 1 ? { address: addresses[0], listed: addresses } : { address: addresses[0] };
+}
+
+/** The towns named in the first passage that names any; failing that, its municipalities. */
+export function namedAddresses(passages: string[], whereabouts: Whereabouts, gazetteer: Gazetteer): string[] {
+  let municipalities: Mention[] = [];
+  for (const passage of passages.filter(Boolean)) {
+    const mentions = mentionsIn(passage, whereabouts, gazetteer).filter(
+      ({ following }) => !NOT_THE_SCENE.test(following),
+    );
+    const towns = mentions.filter(({ place }) => place.town);
+    if (towns.length > 0) return addressesOf(towns, gazetteer);
+    if (municipalities.length > 0 || mentions.length === 0) continue;
+    municipalities = mentions;
+    const served = new Set(mentions.map(({ place }) => place.municipalityCode ?? ''));
+    whereabouts = { served: [...served].slice(0, 5) };
+  }
+  return addressesOf(municipalities, gazetteer);
+}
+
+/** A text that names no place is about all that its sender serves. */
+export function readPlace(passages: string[], whereabouts: Whereabouts, gazetteer: Gazetteer): StatedPlace {
+  const { served = [], prefecture, municipalityCode } = whereabouts;
+  const named = namedAddresses(passages, whereabouts, gazetteer);
+  const addresses =
+    named.length > 0 ? named : served.flatMap((code) => gazetteer.municipality(code)?.name ?? []);
+  return addresses.length > 0 ? placeAt(addresses) : { prefecture, municipalityCode };
+}
