@@ -10,4 +10,5 @@ export const OFFENCE_TERMS = {
   'vending machine theft': { ja: '自動販売機ねらい', en: 'Theft from a vending machine' },
   'injury accident': { ja: '負傷事故', en: 'Accident with injury' },
   'fatal accident': { ja: '死亡事故', en: 'Fatal accident' },
+  'pedestrian accident': { ja: '歩行者の事故', en: 'Accident with a pedestrian' },
 } as const satisfies Record<string, Localised>;

@@ -1,1 +1,3 @@
-export const editions = `select 1`;
+export const editions = `
+create index incidents_by_edition on incidents (source_id, edition) where edition is not null;
+`;

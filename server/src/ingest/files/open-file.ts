@@ -3,6 +3,7 @@ import { open, unlink, type FileHandle } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { errorCode, OperatorError } from '../../operator-error';
+import { isWebAddress } from '../web-address';
 import { download } from './download';
 import { FILE_LIMITS, tooLarge } from './limits';
 
@@ -20,7 +21,7 @@ export interface OpenFile {
 
 export async function openFile(source: FileSource, signal?: AbortSignal): Promise<OpenFile> {
   if (typeof source !== 'string') return spool(source.name, source.body, FILE_LIMITS.unpackedBytes, signal);
-  if (/^https?:\/\//i.test(source)) return openFile(await download(source, { signal }), signal);
+  if (isWebAddress(source)) return openFile(await download(source, { signal }), signal);
 
   const handle = await open(source).catch((error: unknown) => {
     const code = errorCode(error);

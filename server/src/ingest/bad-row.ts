@@ -1,0 +1,30 @@
+import type { IncidentRecord, Reading } from './reader';
+
+/** Rejects one row and lets the rest of the file go on. The message is the reason shown beside its line. */
+export class BadRow extends Error {}
+
+const SHOWN_LENGTH = 60;
+
+/** A value as a reason quotes it: on one line, and short. */
+export function quote(value: string): string {
+  return JSON.stringify(value.length > SHOWN_LENGTH ? `${value.slice(0, SHOWN_LENGTH)}…` : value);
+}
+
+/** Gives each row its outcome. `read` returns the record or the reason to skip the row, or throws a BadRow. */
+export async function* readEach<Row extends { line: number }>(
+  rows: AsyncIterable<Row>,
+  read: (row: Row) => IncidentRecord | { skip: string },
+): AsyncGenerator<Reading> {
+  for await (const row of rows) {
+    const { line } = row;
+    try {
+      const record = read(row);
+      yield 'skip' in record
+        ? { outcome: 'skipped', line, reason: record.skip }
+        : { outcome: 'record', line, record };
+    } catch (error) {
+      if (!(error instanceof BadRow)) throw error;
+      yield { outcome: 'rejected', line, reason: error.message };
+    }
+  }
+}

@@ -1,0 +1,91 @@
+import type { Category } from '@machiakari/core/api/incidents';
+import { attributeGroupOf } from '@machiakari/core/attributes/groups';
+import { timeOfDay } from '@machiakari/core/attributes/time-of-day';
+import { jstInstant, jstParts } from '@machiakari/core/time';
+import { withoutHouseNumbers } from '../house-numbers';
+import type { Placement } from '../place';
+import type { IncidentRecord } from '../reader';
+import { redact } from '../redact';
+
+export const PLACE_COLUMNS = [
+  'lat',
+  'lng',
+  'extent',
+  'location_precision',
+  'address',
+  'prefecture',
+  'municipality',
+  'municipality_code',
+  'town',
+  'place_en',
+  'towns',
+] as const;
+
+export const REPORT_COLUMNS = [
+  'edition',
+  'status',
+  'status_note',
+  'status_at',
+  'category',
+  'title',
+  'summary',
+  'attributes',
+  'avatar_spec',
+  'source_url',
+  'occurred_at',
+  'time_precision',
+  'published_at',
+] as const;
+
+/** All that a source says of an incident, by column. A stored row is updated when any of it changes. */
+export type Content = Record<(typeof PLACE_COLUMNS | typeof REPORT_COLUMNS)[number] | 'year_start', unknown>;
+
+const asIs = (text: string) => text;
+
+/** Only a withdrawal may come without a placement. What is absent is undefined, which JSON leaves out. */
+export function contentOf(record: IncidentRecord, category: Category, placement: Placement | null): Content {
+  const { status, year, place } = record;
+  const clean = record.coded ? asIs : redact;
+  const area = placement?.area;
+  return {
+    lat: placement?.spot.lat,
+    lng: placement?.spot.lng,
+    extent: placement ? extentOf(placement) : undefined,
+    location_precision: placement?.precision,
+    address: place.address ? clean(withoutHouseNumbers(place.address)) : undefined,
+    prefecture: area?.prefecture,
+    municipality: area?.municipality,
+    municipality_code: area?.municipalityCode,
+    town: area?.town ?? undefined,
+    place_en: area?.nameEn,
+    towns: placement?.towns,
+    edition: record.edition,
+    status: status?.state ?? 'active',
+    status_note: status?.note && clean(status.note),
+    status_at: status?.at?.toISOString(),
+    category: category.code,
+    title: clean(record.title) || category.labelJa,
+    summary: clean(record.summary),
+    attributes: attributesOf(record),
+    avatar_spec: record.avatarSpec ?? undefined,
+    source_url: record.sourceUrl ?? undefined,
+    occurred_at: record.occurredAt?.toISOString(),
+    time_precision: record.timePrecision,
+    published_at: record.publishedAt?.toISOString(),
+    year_start: record.timePrecision === 'year' && year ? jstInstant(year, 1, 1).toISOString() : undefined,
+  };
+}
+
+function extentOf({ spot, towns }: Placement): string {
+  const lngs = towns?.map(({ lng }) => lng) ?? [spot.lng];
+  const lats = towns?.map(({ lat }) => lat) ?? [spot.lat];
+  return `${Math.min(...lngs)},${Math.min(...lats)},${Math.max(...lngs)},${Math.max(...lats)}`;
+}
+
+function attributesOf({ attributes, occurredAt, timePrecision }: IncidentRecord): string[] {
+  const all = new Set(attributes);
+  const hasHour = occurredAt && (timePrecision === 'minute' || timePrecision === 'hour');
+  if (hasHour && !attributes.some((attribute) => attributeGroupOf(attribute) === 'time'))
+    all.add(timeOfDay(jstParts(occurredAt).hour));
+  return [...all];
+}
