@@ -41,7 +41,7 @@ function endOfFirst(tokens: Token[], several: boolean): number {
     }
     // 黒色上衣の男 closes a description, where a bare 男 opens one.
     if (trait === 'sex' && dressed) {
-      if (several) return index + 1;
+      if (several || /^(?:と|及び)/.test(token.after)) return index + 1;
       if (closedAt >= 0 && closedAt < lastBreak && lastBreak < lastItem) return lastBreak;
       closedAt = lastBreak = index;
     }

@@ -9,6 +9,12 @@ const ONLY_OR = new RegExp(`^${OR}$`);
 const STARTS_WITH_OR = new RegExp(`^${OR}`);
 const ENDS_WITH_OR = new RegExp(`${OR}$`);
 const AND = /[にとや]|を着|を履/;
+/** What may lie between an item and the なし or ない that denies it. */
+const DENIED =
+  /^(?:[はもをの:等して着い何有穿履]|など|着用|装着|使用|所持|[か掛つ付]け|かぶっ|被っ|持っ){0,9}$/;
+/** What may follow a colour that is said of the item before it, and not of some unknown thing after. */
+const COLOUR_ENDS =
+  /^色?(?:っ?ぽい?|系統?|様|い|縁)?(?:の?色|感じ|のもの|の[者人]|の?フレーム)?(?:$|[でをとかが姿]|着用)/;
 const IN_HAND = /^(?:よう|様)?(?:のもの)?を?(?:所持|持|手に)/;
 const ON_THE_BODY = new Set(['hair', 'top', 'bottom']);
 
@@ -67,7 +73,7 @@ class MentionReader {
       case 'topic':
       case 'fact':
         if (next?.kind === 'item' && /^の?$/.test(next.gap)) return;
-        this.colourBackwards();
+        if (token.kind === 'fact' || /^色?$/.test(token.gap)) this.colourBackwards();
         this.tints = [];
         this.subject = undefined;
     }
@@ -89,7 +95,7 @@ class MentionReader {
       near && isVague(near) && near.covers !== 'outfit' && /^[はが:]?$/.test(this.tints[0]?.gap ?? '-');
     if (labelled && this.distance === 'none' && !fuse(near, mention)) this.colourBackwards();
 
-    const listed = AND.test(this.tints[0]?.gap ?? gap);
+    const listed = !near?.covers && AND.test(this.tints[0]?.gap ?? gap);
     mention.colour ??= colourOf(this.tints.splice(0));
     if (IN_HAND.test(after) && ON_THE_BODY.has(placeOf(mention))) return;
 
@@ -112,7 +118,8 @@ class MentionReader {
 
   private deny({ kind, gap }: Token): void {
     if (!this.subject || this.distance === 'stop') return;
-    const applies = kind === 'unknown' ? !this.subject.colour && /^[は等:]{0,2}$/.test(gap) : gap.length <= 8;
+    const applies =
+      kind === 'unknown' ? !this.subject.colour && /^[は等:]{0,2}$/.test(gap) : DENIED.test(gap);
     if (!applies || this.run === 0) return;
     this.mentions.splice(-this.run);
     this.subject = undefined;
@@ -121,7 +128,7 @@ class MentionReader {
   private breakAt({ kind, gap, after }: Token): void {
     if (STARTS_WITH_OR.test(after) || ENDS_WITH_OR.test(gap)) return;
     const afterLabel = kind !== 'line' && /^[はが:]$/.test(gap);
-    this.colourBackwards();
+    if (COLOUR_ENDS.test(gap)) this.colourBackwards();
     if (gap && !afterLabel) this.run = 0;
     if (kind === 'pause' || afterLabel) {
       if (this.distance === 'none') this.distance = 'pause';

@@ -1,5 +1,5 @@
 import { placeOf } from './mentions';
-import { ADVICE } from './sections';
+import { ADVICE, beforeAdvice } from './sections';
 import type { Token } from './tokens';
 
 // Police prose calls a suspect 男 or 女, and most other people 男性 or 女性.
@@ -15,8 +15,19 @@ const MISSING = /行方不明|行方が|所在不明|迷い人|[捜探]してい
 const MEASURED = /身長|体格|中肉|やせ型|痩せ型|小太り/;
 const APPOSITION = /^(?:[\d一二三][人名]組?)?(?:の?\([^)]{0,200})?/;
 const TOPIC = /^(?:[\d一二三][人名]組?)?(?:について)?は/;
+const QUALIFIES = /(?:[のたるいな、)]|中年|高齢|人)$/;
+const ENDS_FORMER_CLAUSE = /^[がを][^、]*、$/;
+/** 男性に…声をかけられ. */
+const ACTS_ON_SOMEONE = /^(?:に|から).{0,60}[らかさまわ]れ/;
+/** 犯人は、…の男性です. */
+const PREDICATE = /^(?:[\d、]{1,3}[人名]組?)?(?:[で、]|$)/;
 const HAS_IT =
   /^(?:(?:よう|様)の(?:もの|物))?[をにで]、?(?:着|履|穿|はい|はき|被|かぶ|かけ|掛|つけ|付け|つい|し[たて、]|身に|持|所持|手に|背負|生や|さし|差し|巻|羽織|乗[っりる車]|またが|跨|運転|押|利用|使用|逃|立ち去|走り去|近づ|追い|す|あ)/;
+
+function withoutAdvice(sentence: string): string {
+  if (!ADVICE.test(sentence)) return sentence;
+  return /^.{0,8}(?:犯人|不審者|[男女])は/.test(sentence) ? beforeAdvice(sentence) : '';
+}
 
 function afterScene(clause: string): string {
   const last = [...clause.matchAll(SCENE)].at(-1);
@@ -30,44 +41,51 @@ function commentIn(rest: string, endsSentence: boolean): string {
   return APPOSITION.exec(rest)?.[0] ?? '';
 }
 
-/** Each person in a sentence, with the words before them, in brackets after them, or after their は. */
-function* portrayals(sentence: string) {
+interface Portrayal {
+  words: string;
+  noun?: string;
+  role: 'suspect' | 'adult' | 'nobody';
+}
+
+/** Each grown person in a sentence, with the words before them, in brackets after them, or after their は. */
+function portrayals(sentence: string): Portrayal[] {
   const people = [...sentence.matchAll(PERSON)];
+  if (people.length === 0) return [{ words: sentence, role: 'nobody' }];
+
   let start = 0;
-  for (const [order, { 0: noun, 1: suspect, 2: adult, index }] of people.entries()) {
+  return people.flatMap(({ 0: noun, 1: suspect, 2: adult, index }, order): Portrayal[] => {
     const before = afterScene(sentence.slice(start, index));
     const rest = sentence.slice(index + noun.length, people[order + 1]?.index);
     const after = commentIn(rest, order === people.length - 1);
-    const qualifies = /(?:[のたるいな、)]|中年|高齢|人)$/.test(before) && !/^(?:が|を)[^、]*、$/.test(before);
-    const definesSuspect = people[order - 1]?.[1] !== undefined && /^(?:[で。、]|$)/.test(rest);
     start = index + noun.length + after.length;
-    const text = `${qualifies ? before : ''}${noun}${after}`;
-    if (suspect || (adult && definesSuspect)) yield { text, role: 'suspect' };
-    else if (adult)
-      yield { text, role: /^(?:に|から)[^。]{0,60}[らかさまわ]れ/.test(rest) ? 'suspect' : 'adult' };
-  }
-  if (people.length === 0) yield { text: sentence, role: 'nobody' };
+    if (!suspect && !adult) return [];
+
+    const qualifies = QUALIFIES.test(before) && !ENDS_FORMER_CLAUSE.test(before);
+    const accused = suspect || ACTS_ON_SOMEONE.test(rest) || (people[order - 1]?.[1] && PREDICATE.test(rest));
+    return [
+      { words: `${qualifies ? before : ''}${noun}${after}`, noun, role: accused ? 'suspect' : 'adult' },
+    ];
+  });
 }
 
 /** What running sentences say of a suspect or missing person, without what is a victim's or a bystander's. */
 export function narrativeOf(text: string): string {
-  const sentences = text
-    .replace(/「[^「」]{0,200}」/g, '')
+  const all = text
     .split(/[\n。]/)
-    .filter((sentence) => !ADVICE.test(sentence));
-  const all = sentences.flatMap((sentence) => [...portrayals(sentence)]);
-  const namesSuspect = all.some(({ role }) => role === 'suspect');
-  const missing = !namesSuspect && MISSING.test(text);
-  const listed = all.some(({ role, text: words }) => role === 'nobody' && MEASURED.test(words));
-  // A victim's height and build are never given, so whoever has them is the one being looked for.
-  const kept = all.filter(
-    ({ role, text: words }) =>
-      role === 'suspect' ||
-      missing ||
-      MEASURED.test(words) ||
-      (listed && role === 'nobody' && /^\s{0,8}・/.test(words)),
-  );
-  return kept.map(({ text: words }) => words).join('\n');
+    .map(withoutAdvice)
+    .flatMap(portrayals);
+  const suspects = new Set(all.flatMap(({ role, noun }) => (role === 'suspect' ? [noun] : [])));
+  const missing = suspects.size === 0 && MISSING.test(text);
+  const listed = all.some(({ role, words }) => role === 'nobody' && MEASURED.test(words));
+
+  const kept = all.filter(({ role, noun, words }) => {
+    // A victim's height and build are never given, so whoever has them is the one being looked for.
+    if (role === 'suspect' || missing || MEASURED.test(words)) return true;
+    return role === 'adult'
+      ? suspects.has(noun) && words.startsWith(`${noun}は`)
+      : listed && words.startsWith('・');
+  });
+  return kept.map(({ words }) => words).join('\n');
 }
 
 /** In a sentence, a thing is the person's only if they wear, carry or ride it: not in かばんを奪った男. */

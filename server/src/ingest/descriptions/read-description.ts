@@ -1,20 +1,23 @@
 import type { AvatarSpec, Person } from '@machiakari/core/avatars/spec';
+import { tidy, withoutSpeech } from '../bulletins/text/sentences';
 import { firstPerson } from './first-person';
 import { readMentions } from './mention-reader';
 import { type Mention, placeOf } from './mentions';
 import { isTheirs, narrativeOf } from './narrative';
 import { outfitOf } from './outfit';
-import { personSection, vehicleSection } from './sections';
+import { personSections, vehicleSection } from './sections';
 import { type Token, tokenise } from './tokens';
 
 /** Most reports describe nobody, and this one scan is all that they cost. */
-const MAY_DESCRIBE =
-  /特徴|人[着相]|身長|体[格型]|[色髪服衣帽姿黒白紺]|車両|を着|[男女]性?[(（は]|犯人は|[のた](?:若い|中年の?)?[男女]|(?:不審者|犯人|行為者)\s?[:：】]/;
+const MAY_DESCRIBE = new RegExp(
+  [
+    '特徴|人[着相]|身長|体[格型]|車両|[色髪服衣帽姿鏡]|[黒白紺赤青][いっ系のァ-ヶ]|を[着履]|に乗|を運転|を持って逃',
+    '(?:[ァ-ー車歳才代位年]の|らいの|若い|かけた|つけた|をした|持った|ぶった)[男女]',
+    '(?:不審者|犯人|行為者)[\\s:：】]|(?:犯人|[男女])(?:は、?|[(（])(?:年齢|[\\d０-９])',
+  ].join('|'),
+);
 
-const WRAPPED_AT_COMMA = /、 {0,8}\n(?! {0,8}[・■\n])|\n、/g;
-
-/** Far past the longest real report. */
-const LONGEST_TEXT = 20_000;
+const WRAPPED_AT_COMMA = /、\n(?![・■\n])|\n、/g;
 
 interface Description {
   mentions: Mention[];
@@ -53,24 +56,22 @@ function showsLooks({ mentions, person }: Description): boolean {
   return tellingItem || Boolean(person.height ?? person.build ?? (person.sex && person.age));
 }
 
+const saysAnything = ({ mentions, person }: Description) =>
+  mentions.length > 0 || Boolean(person.age ?? person.ageGroup);
+
 function findDescription(text: string): Description {
-  const section = personSection(text);
-  if (section) {
+  for (const section of personSections(text)) {
     const introduction = text.slice(0, section.start);
     const listed = readList(section.text, introduction);
-    if (
-      showsLooks(listed) ||
-      (section.surelyOfPerson && (listed.mentions.length > 0 || Object.keys(listed.person).length > 0))
-    ) {
-      if (listed.others) return listed;
-      // The sex and the bicycle are often only in the opening sentence.
-      const told = readSentences(introduction);
-      return {
-        ...listed,
-        mentions: [...listed.mentions, ...told.mentions],
-        person: { ...told.person, ...listed.person },
-      };
-    }
+    if (!showsLooks(listed) && !(section.surelyOfPerson && saysAnything(listed))) continue;
+    if (listed.others) return listed;
+    // The sex and the bicycle are often only in the opening sentence.
+    const told = readSentences(introduction);
+    return {
+      ...listed,
+      mentions: [...listed.mentions, ...told.mentions],
+      person: { ...told.person, ...listed.person },
+    };
   }
   return readSentences(text);
 }
@@ -78,13 +79,8 @@ function findDescription(text: string): Description {
 /** The figure that a report's whole text describes, or null if it describes nobody. */
 export function readDescription(report: string, seed: string): AvatarSpec | null {
   if (!MAY_DESCRIBE.test(report)) return null;
-  // Normalising would turn ② into a bare digit, and run it into the age that follows.
-  const text = report
-    .slice(0, LONGEST_TEXT)
-    .replace(/[①-⑨]/g, '($&)')
-    .normalize('NFKC')
-    .replaceAll('\r', '')
-    .replace(WRAPPED_AT_COMMA, '、');
+  // Tidying would turn ② into a bare digit, and run it into the age that follows.
+  const text = withoutSpeech(tidy(report.replace(/[①-⑨]/g, '($&)'))).replace(WRAPPED_AT_COMMA, '、');
 
   const { mentions, person, others } = findDescription(text);
   const hasLooks = Object.keys(person).some((fact) => fact !== 'sex');

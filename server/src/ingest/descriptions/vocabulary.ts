@@ -56,7 +56,7 @@ const LENGTH_WORDS: Partial<Record<ShapeName<'hair'>, string>> = {
   short_hair: '短め 短目 短い 短く ショート',
   medium_hair: '長め 長目 普通 ふつう 中くらい 耳にかか 耳くらい 耳ぐらい 耳まで 耳が隠れ 耳下',
   shoulder_length_hair: '肩まで 肩くらい 肩ぐらい 肩位 肩程度 肩にかかる 肩下 あご下まで',
-  long_hair: '長い ロング 胸まで 背中まで 腰まで',
+  long_hair: '長い ロング 胸まで 胸くらい 肩甲骨 背中まで 腰まで',
   thinning_hair: '薄め 薄目 薄い 薄く うすめ うすい',
   ponytail: '結んで 結んだ 束ね 縛っ',
 };
@@ -91,7 +91,7 @@ const SIGNAL_WORDS: Record<Signal, string> = {
   // Longer words that hold one of ours. Complexion and origin are here so that they colour nothing.
   noise:
     '色不明 色は不明 色不詳 色等不明 浅黒 白人 黒人 無地 無職 フード付 フードつき フードの付 フードのつ 防犯カメラ ' +
-    '乗車 降車 下車 電車 駐車 停車 車内 車道 車種 車椅子 車いす 手押し車 シルバーカー バックミラー 男女 女装 女性用 男性用 女物 男物',
+    '乗車 降車 下車 電車 駐車 停車 車内 車道 車種 車椅子 車いす 手押し車 シルバーカー バックミラー 男女 女子 男子 女の子 男の子 女装 女性用 男性用 女物 男物',
 };
 
 function spelt<Key extends string>(table: Partial<Record<Key, string>>, meaningOf: (key: Key) => Meaning) {
