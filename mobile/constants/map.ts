@@ -1,0 +1,21 @@
+import type { Bbox } from '@machiakari/core/geo';
+
+export const ZOOM = {
+  widest: 3,
+  prefecture: 8,
+  municipality: 11,
+  /** From here on a town's circle is larger than its pin. */
+  district: 13,
+  neighbourhood: 15,
+  street: 16,
+  closest: 19,
+};
+
+/** Every inhabited island, from Yonaguni to Hokkaido. */
+export const NATIONAL_VIEW: Bbox = [122.9, 24, 145.9, 45.6];
+
+export const MOST_MARKS = 150;
+
+export const RECENT_DAYS = [7, 30, 90] as const;
+export const USUAL_DAYS = 30;
+export const USUAL_RADIUS_KM = 2;

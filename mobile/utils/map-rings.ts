@@ -1,0 +1,16 @@
+import type { LatLng } from '@machiakari/core/geo';
+import { LIMITS } from '@machiakari/core/limits';
+import { faded, type Theme } from '@/constants/theme';
+import type { MapRing } from '@/types/map';
+
+/** The reach of a search or a watch. */
+export function radiusRing({ lat, lng }: LatLng, radiusKm: number, theme: Theme): MapRing {
+  const paint = { fill: faded(theme.brand, 0.12), stroke: theme.brandText };
+  return { key: 'radius', lat, lng, radiusMetres: radiusKm * 1000, ...paint };
+}
+
+/** Says that the source named a town and no spot. */
+export function fuzzRing({ lat, lng }: LatLng, colour: string): MapRing {
+  const paint = { fill: faded(colour, 0.1), stroke: faded(colour, 0.55) };
+  return { key: `${lat},${lng}`, lat, lng, radiusMetres: LIMITS.fuzzRadiusMetres, ...paint };
+}
