@@ -215,7 +215,14 @@ const CATEGORY_GLYPHS: Record<CategoryCode, Glyph> = {
   },
 };
 
-const ANIMAL_GLYPHS: Record<keyof typeof ANIMAL_TERMS, Glyph> = {
+export const DRAWN_ANIMALS = [
+  'bear',
+  'boar',
+  'monkey',
+  'deer',
+] as const satisfies (keyof typeof ANIMAL_TERMS)[];
+
+const ANIMAL_GLYPHS: Record<(typeof DRAWN_ANIMALS)[number], Glyph> = {
   bear: {
     solids: [
       oval(5.2, 5.8, 3.3),
@@ -262,6 +269,6 @@ const OTHER: Glyph = { solids: [oval(12, 12, 10) + oval(12, 7.4, 1.5) + slab(10.
 /** An animal changes only a sighting's icon: a person hurt by a bear keeps the one for an injury. */
 export function categoryGlyph(category: string, attributes: readonly string[] = []): Glyph {
   if (!isCategoryCode(category)) return OTHER;
-  const animals = category === 'animal_sighting' ? Object.entries(ANIMAL_GLYPHS) : [];
-  return animals.find(([animal]) => attributes.includes(animal))?.[1] ?? CATEGORY_GLYPHS[category];
+  const animal = category === 'animal_sighting' && DRAWN_ANIMALS.find((name) => attributes.includes(name));
+  return animal ? ANIMAL_GLYPHS[animal] : CATEGORY_GLYPHS[category];
 }

@@ -1,7 +1,8 @@
+import type { PostType } from '../api/posts';
 import type { Glyph } from './glyph';
 import { oval, slab } from './paths';
 
-export const POST_GLYPHS = {
+export const POST_GLYPHS: Record<PostType, Glyph> = {
   // A no-entry sign on its pole.
   sign: { solids: [oval(12, 8.8, 7.4) + slab(7.4, 7.4, 9.2, 2.8, 0.8)], lines: 'M12 16V21.4M8.4 21.6H15.6' },
   // A spray can.
@@ -31,4 +32,4 @@ export const POST_GLYPHS = {
       oval(17.1, 12, 1.65),
     ],
   },
-} as const satisfies Record<string, Glyph>;
+};

@@ -1,9 +1,10 @@
+import type { PostType } from '@machiakari/core/api/posts';
 import { drawGlyph } from '@machiakari/core/art/glyph';
 import { POST_GLYPHS } from '@machiakari/core/art/post-glyphs';
 import { Picture } from './Picture';
 
 interface Props {
-  type: keyof typeof POST_GLYPHS;
+  type: PostType;
   size: number;
   color: string;
 }
