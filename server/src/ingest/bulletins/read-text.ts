@@ -7,7 +7,7 @@ import { AREA_BANNER } from './text/boilerplate';
 import { categoryFor, titleFor, topicOf } from './text/category';
 import { leadOf } from './text/lead';
 import { readPlace, type Whereabouts } from './text/place';
-import { tidy, withoutSpeech } from './text/sentences';
+import { tidy, withoutDenials, withoutSpeech } from './text/sentences';
 import { mentionsTime, momentOf, readTime } from './text/time';
 import { readVictim } from './text/victims';
 
@@ -54,28 +54,27 @@ export function readText(report: ReportText, gazetteer: Gazetteer): TextReading 
   const { publishedAt, certain, prefecture, municipalityCode, served } = report;
   const [title, body] = [tidy(report.title), tidy(report.body)];
   const account = accountOf(body);
-  const lead = leadOf(account, title, body.length);
+  const lead = leadOf(account, title, body);
 
   const [when, where] = [toldIn(account, 'time'), toldIn(account, 'place')];
   const told = [lead.text, toldIn(account, 'kind', 'victim'), when && toldIn(account, 'story')]
     .join('\n')
     .trim();
   const story = toldIn(account, null, 'story', 'kind');
-  const topic = lead.isEvent || certain ? topicOf(told, title, story, account.text) : null;
+  const topic = lead.isEvent || certain ? topicOf(told, title, story) : null;
   const victim = readVictim(`${told || story}\n${/子供|子ども/.exec(withoutSpeech(title))?.[0] ?? ''}`);
   const category = topic && categoryFor(topic, victim);
 
-  const timed = [when, lead.text, title, ...story.split('\n')].find(mentionsTime) ?? lead.text;
+  const list = placeList(account);
+  const dated = [when, lead.text, title, ...story.split('\n')].find(mentionsTime) ?? lead.text;
+  // A list may give the hour that the opening sentence leaves out. Of several hours, none stands for all.
+  const hours = `${where}\n${list}`.split('\n').filter((line) => line !== dated && mentionsTime(line));
+  const timed = hours.length === 1 ? `${dated}\n${hours.join('')}` : dated;
   const stated = readTime(timed, publishedAt);
-  const banner = AREA_BANNER.exec(body)?.[1] ?? '';
-  // The comma keeps the gazetteer from reading the end of one line and the start of the next as one name.
-  const scene = [banner, lead.text, where, placeList(account)]
-    .filter(Boolean)
-    .join('\n')
-    .replaceAll('\n', '、');
+  const scene = [AREA_BANNER.exec(body)?.[1], lead.text, where, list, when].filter(Boolean).join('\n');
   const evidence = {
     event: `${told}\n${where}`,
-    story: `${told}\n${story}`,
+    story: withoutDenials(`${told}\n${story}`),
     vehicle: toldIn(account, 'vehicle'),
     looks: toldIn(account, 'looks'),
   };
@@ -83,9 +82,7 @@ export function readText(report: ReportText, gazetteer: Gazetteer): TextReading 
   return {
     category,
     title: topic ? redact(titleFor(topic, victim, told)) : '',
-    summary: redact(
-      lead.text.startsWith(`${title}\n`) ? `${title}\n${account.text}`.trim() : account.text || title || body,
-    ),
+    summary: redact(lead.inTitle ? `${title}\n${account.text}`.trim() : account.text || title || body),
     ...momentOf(stated, publishedAt),
     place: readPlace([scene, title, story], { prefecture, municipalityCode, served }, gazetteer),
     attributes: [

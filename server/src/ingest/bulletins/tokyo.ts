@@ -5,9 +5,13 @@ import { Columns } from '../tables/columns';
 import { readMoment, refuseFuture } from '../tables/dates';
 import { fingerprint, type Bulletin } from './bulletin';
 import { readBulletins } from './read-bulletins';
+import { tidy } from './text/sentences';
 import { municipalitiesServedBy } from './tokyo-stations';
 
 export const TOKYO_SOURCE_NAME = '警視庁 メールけいしちょう';
+
+/** The ledger indexes senders, and an index entry has a limit. */
+const LONGEST_SENDER = 100;
 
 const LAYOUT = {
   send_at: ['配信日時', 'send_at'],
@@ -28,7 +32,7 @@ function bulletinOf(value: unknown, sourceName: string, { now, options }: ReadCo
   if (!mail) throw new BadRow('a mail needs send_at, subject and message, each as text');
   const sent = refuseFuture(readMoment(mail.send_at), now);
   if (!sent) throw new BadRow('it has no send time');
-  const sender = mail.send_by?.trim() ?? '';
+  const sender = tidy(mail.send_by ?? '').slice(0, LONGEST_SENDER);
   return {
     sourceName,
     key: `${sent.at.toISOString()} ${fingerprint(mail.subject)}`,

@@ -4,7 +4,7 @@ import type { Gazetteer } from '../../../places/gazetteer';
 import { readDescription } from '../../descriptions/read-description';
 import type { IncidentRecord } from '../../reader';
 import { readText } from '../read-text';
-import { topicOf } from '../text/category';
+import { plainTopicOf } from '../text/category';
 import { HAPPENED } from '../text/notices';
 import { namedAddresses, placeAt, type Whereabouts } from '../text/place';
 import { sentencesOf, withoutSpeech } from '../text/sentences';
@@ -56,7 +56,7 @@ function correctedPlace(
     .map((scope) => namedAddresses([truth.replaceAll('\n', '、')], scope, gazetteer))
     .find((addresses) => addresses.length > 0);
   // Naming the municipality in passing does not take back the town.
-  if (!named || named.every((name) => listed.length === 1 && address.startsWith(name))) return {};
+  if (!named || named.join() === gazetteer.municipality(municipalityCode ?? '')?.name) return {};
   return { place: placeAt(ADDS_PLACES.test(truth) ? [...new Set([...listed, ...named])] : named) };
 }
 
@@ -79,7 +79,7 @@ function retold(record: IncidentRecord, truth: string, publishedAt: Date, gazett
     .map((sentences) => sentences.join(''))
     .join('\n');
   const opening = withoutSpeech(sentencesOf(body.trim())[0] ?? '');
-  if (!HAPPENED.test(opening) || !topicOf(opening)) return {};
+  if (!HAPPENED.test(opening) || !plainTopicOf(opening)) return {};
   const { category, title, summary, attributes, occurredAt } = readText(
     { title: '', body, publishedAt, certain: true },
     gazetteer,

@@ -7,8 +7,6 @@ import type { Reference } from './read-follow-up';
 
 /** A send time that was typed by hand is about this far off at most. */
 const SLACK_MINUTES = 60;
-/** A closure names the offence as it was charged, which need not be how it was first reported. */
-const AGAINST_PEOPLE = new Set(['people', 'sexual', 'violence']);
 
 /** How surely a candidate is the bulletin meant. Each grade leaves room below the next for what else agrees. */
 const GRADES = { none: 0, sameKind: 100, sameTown: 200, sameSubject: 300, citedMinute: 400, sameEntry: 500 };
@@ -25,29 +23,35 @@ function agreement(told: IncidentRecord | null, original: IncidentRecord | undef
   );
 }
 
+function isAgainstPeople({ category }: IncidentRecord): boolean {
+  return category === 'death' || ['people', 'sexual', 'violence'].includes(categoryOf(category).family);
+}
+
 function eventGrade(
   told: IncidentRecord,
   original: IncidentRecord,
   entry: Entry,
   gazetteer: Gazetteer,
 ): number {
-  const [town, originalTown] = [townOf(told, gazetteer), townOf(original, gazetteer)];
+  const { state, neverSent } = entry.followUp ?? {};
+  // A warning of calls is not the fraud that was solved.
+  if (state === 'resolved' && original.category === 'fraud' && original.timePrecision === 'day')
+    return GRADES.none;
   const sameKind = told.category === original.category;
-  if (town && originalTown) {
-    const akin =
-      sameKind || [told, original].every(({ category }) => AGAINST_PEOPLE.has(categoryOf(category).family));
-    const [here = '', there = ''] = [told.place.address, original.place.address];
-    const sameBlock = here.startsWith(there) || there.startsWith(here);
-    // That an arrest was never reported can be a slip, but a warning of calls is not the fraud that was solved.
-    const possible =
-      !entry.followUp?.neverSent || (sameKind && told.category !== 'fraud' && told.occurredAt !== null);
-    return town === originalTown && sameBlock && akin && possible ? GRADES.sameTown : GRADES.none;
+  const [town, originalTown] = [townOf(told, gazetteer), townOf(original, gazetteer)];
+  if (!town || !originalTown) {
+    const [area, originalArea] = [told, original].map(
+      ({ place }) => gazetteer.locate(place.address ?? '', place)?.municipalityCode,
+    );
+    return sameKind && (!told.place.address || area === originalArea) && !neverSent
+      ? GRADES.sameKind
+      : GRADES.none;
   }
-  const [area, originalArea] = [told, original].map(
-    ({ place }) => gazetteer.locate(place.address ?? '', place)?.municipalityCode,
-  );
-  return sameKind && (!area || area === originalArea) && !entry.followUp?.neverSent
-    ? GRADES.sameKind
+  const [here = '', there = ''] = [told.place.address, original.place.address];
+  // A closure names the offence as it was charged. That it was never reported is now and then a slip.
+  const akin = neverSent ? sameKind && told.occurredAt : sameKind || [told, original].every(isAgainstPeople);
+  return akin && town === originalTown && (here.startsWith(there) || there.startsWith(here))
+    ? GRADES.sameTown
     : GRADES.none;
 }
 

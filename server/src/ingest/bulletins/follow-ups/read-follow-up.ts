@@ -49,12 +49,23 @@ const MAY_FOLLOW_UP = new RegExp(
 
 function stateOf(subject: string, told: string): FollowUpState | undefined {
   const mentionsEarlier = MENTIONS_EARLIER.test(told) || /訂正|続報/.test(subject);
-  return STATE_WORDINGS.find(
-    (wording) =>
-      wording.subject.test(subject) ||
-      wording.body?.test(told) ||
-      (mentionsEarlier && wording.ofEarlier?.test(told)),
-  )?.state;
+  return STATE_WORDINGS.find(({ body, ofEarlier, unless, ...wording }) => {
+    const inBody = body?.test(told) || (mentionsEarlier && ofEarlier?.test(told));
+    return wording.subject.test(subject) || (inBody && !unless?.test(told));
+  })?.state;
+}
+
+/** In 8月中旬に発生した事件については、9月17日、検挙しました the only full date is that of the arrest. */
+function describing(told: Bulletin, gazetteer: Gazetteer): Reference {
+  const standIn = recordOf({ ...told, certain: true }, gazetteer);
+  const end = told.body.search(/発生した|については/);
+  if (!standIn || end < 0) return { standIn };
+  return {
+    standIn: {
+      ...standIn,
+      ...momentOf(readTime(told.body.slice(0, end), told.publishedAt), told.publishedAt),
+    },
+  };
 }
 
 function sendTimeIn(words: string, { publishedAt }: Bulletin): Date | null {
@@ -102,9 +113,7 @@ export function readFollowUp(bulletin: Bulletin, gazetteer: Gazetteer): FollowUp
   if (references.length === 0) {
     const told = { ...bulletin, title: citedSubject ?? subject, body: words };
     references.push({
-      ...(sentAt
-        ? citing(sentAt, told, gazetteer)
-        : { standIn: recordOf({ ...told, certain: true }, gazetteer) }),
+      ...(sentAt ? citing(sentAt, told, gazetteer) : describing(told, gazetteer)),
       subject: citedSubject && fingerprint(citedSubject),
     });
   }

@@ -11,6 +11,8 @@ interface StateWording {
   body?: RegExp;
   /** Says it only of an earlier bulletin: a first report, too, may say that nothing points to a crime. */
   ofEarlier?: RegExp;
+  /** Shows that the body's words are not the sender's own. */
+  unless?: RegExp;
 }
 
 const DONE = '(?:と?な[りっ]|となり|になり|し|され|いたし|致し|させていただき)ま[しす](?!ように|ので)';
@@ -46,6 +48,7 @@ export const STATE_WORDINGS: StateWording[] = [
       /特定し、?(?:指導|警告|注意)|(?:無事|(?:行方|所在)不明[^。]{0,80})に?(?:発見|保護|見つか|帰宅)(?:し|され|り)ました/,
     ),
     ofEarlier: /(?:確保|保護|発見)(?:し|され)(?:ました|、|飼)|見つかりました/,
+    unless: /逮捕状|あなた/,
   },
   {
     state: 'lifted',

@@ -10,7 +10,7 @@ import {
   TRAILING_ADVICE,
 } from './boilerplate';
 import { fieldOf, fieldsOnOwnLines, type FieldName } from './fields';
-import { HAPPENED } from './notices';
+import { bearingOf, HAPPENED } from './notices';
 import { sentencesOf, withoutSpeech } from './sentences';
 import { mentionsTime } from './time';
 
@@ -31,11 +31,14 @@ export interface Account {
 
 /** Writers break long lines by hand, after a particle or a comma. */
 const WRAPPED = /(?<=[、をがにでとのやてし]|から|より)(?<!ために|こと|もの)\n(?=[^\n・■□◆◇●○〇★☆※【<[\d])/g;
+const QUOTATION = /「[^「」■・]{0,300}」/g;
 const NEW_SECTION = /^[■□◆●【]/;
 
 function linesBeforeSignature(text: string): string[] {
   const lines: string[] = [];
-  for (const line of fieldsOnOwnLines(text.replace(WRAPPED, '')).split('\n')) {
+  for (const line of fieldsOnOwnLines(
+    text.replace(QUOTATION, (words) => words.replaceAll('\n', '')).replace(WRAPPED, ''),
+  ).split('\n')) {
     if (SIGNATURE.test(line)) {
       if (lines.some(Boolean)) break;
     } else if (!FILLER.test(line)) lines.push(line.replace(LINKS_AND_NUMBERS, '').trim());
@@ -57,6 +60,7 @@ export function accountOf(text: string): Account {
     if (opened) [field, filled, advising] = [opened.name, false, false];
     else if ((line === '' && filled) || NEW_SECTION.test(line)) field = null;
     else if (filled && (field === 'kind' || field === 'time' || field === 'victim')) field = null;
+    else if (filled && field === 'place' && line.endsWith('。')) field = null;
 
     if (!opened && statements.length > 0 && (TIP_BULLET.test(line) || ADVICE_HEADING.test(line))) {
       if (field !== 'speech' || !line.startsWith('・')) [field, advising] = [null, true];
@@ -68,9 +72,10 @@ export function accountOf(text: string): Account {
       let told = withoutSpeech(sentence);
       const spoken: boolean = field === 'speech' && line.startsWith('・');
       const happened: boolean = !spoken && HAPPENED.test(told);
-      if (!spoken && GREETING.test(told)) continue;
+      if (!spoken && !happened && GREETING.test(told)) continue;
       if (happened && (!reported || mentionsTime(told)) && !TIP_BULLET.test(line)) advising = false;
       else if (/特徴は|^(?:犯人|不審者|男|女)は、?(?:年齢|身長|\d)|地区は/.test(told)) advising = false;
+      else if (reported && field === null) advising ||= !['event', 'none'].includes(bearingOf(told));
       if (advising) continue;
 
       if ((spoken ? PLAIN_ADVICE : ADVICE).test(told)) {

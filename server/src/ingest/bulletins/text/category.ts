@@ -1,4 +1,5 @@
 import { CATEGORY_RULES, VAGUE_RULES, type CategoryRule } from './category-rules';
+import { withoutDenials } from './sentences';
 import type { Victim } from './victims';
 
 export interface Topic {
@@ -6,21 +7,31 @@ export interface Topic {
   words: string;
 }
 
-const IMPOSTOR = /(?:^|[、)]|内に|において)([^、。〓()\n■\d]{1,18}?)(?:等|など)?を(?:かた|騙|語|名乗|装)/m;
+const IMPOSTOR =
+  /(?:^|[、)]|内に|において)([^、。〓()\n■\d]{1,18}?)(?:等|など)?を(?:かた|騙[るりっ]|語|名乗|装)/m;
 
-function firstMatch(rules: CategoryRule[], texts: string[]): Topic | null {
-  for (const text of texts) {
-    for (const rule of text ? rules : []) {
-      const words = rule.wording.exec(text)?.[0];
-      if (words) return { rule, words };
-    }
+function firstMatch(rules: CategoryRule[], text: string): Topic | null {
+  for (const rule of text ? rules : []) {
+    const words = rule.wording.exec(text)?.[0];
+    if (words) return { rule, words };
   }
   return null;
 }
 
-/** What the texts are about. They come in order of trust: the verb of the account before a coarse subject line. */
-export function topicOf(...texts: string[]): Topic | null {
-  return firstMatch(CATEGORY_RULES, texts) ?? firstMatch(VAGUE_RULES, texts);
+/** What a text says was done, in so many words. */
+export function plainTopicOf(text: string): Topic | null {
+  return firstMatch(CATEGORY_RULES, withoutDenials(text));
+}
+
+/** The verb of the event's own sentence decides, before a coarse subject line and before the details. */
+export function topicOf(event: string, subject = '', details = ''): Topic | null {
+  const plain = plainTopicOf(event) ?? plainTopicOf(subject);
+  if (plain) return plain;
+  const [vague, detailed] = [firstMatch(VAGUE_RULES, `${event}\n${subject}`), plainTopicOf(details)];
+  // A digest of sightings mentions all sorts of things, and stays a report of suspicious people.
+  const isDigest = vague?.rule.category === 'suspicious_person' && /情報/.test(event);
+  const sharpens = !isDigest || detailed?.rule.personal || detailed?.rule.category === 'suspicious_person';
+  return (sharpens ? detailed : null) ?? vague ?? firstMatch(VAGUE_RULES, details);
 }
 
 export function categoryFor({ rule }: Topic, victim: Victim): string {
@@ -33,6 +44,9 @@ export function titleFor({ rule, words }: Topic, victim: Victim, event: string):
   if (rule.personal && victim.noun) return `${victim.noun}への${title}`;
   const impostor =
     rule.category === 'fraud' &&
-    IMPOSTOR.exec(event)?.[1]?.replace(/^.*(?:内[にで]は?|において|宅に|話に|[ルで]で|に対し)/, '');
+    IMPOSTOR.exec(event)?.[1]?.replace(
+      /^.*(?:内[にで][はて]?|において|[区市町村宅]に|話に|[ルで]で|に対し)/,
+      '',
+    );
   return impostor ? `${impostor.trim()}をかたる${title}` : title;
 }

@@ -11,7 +11,11 @@ export interface Whereabouts extends Within {
 /** A name that stands for an office, a direction or somebody's home, and not for the scene. */
 const NOT_THE_SCENE = /^(?:役[所場]|長|職員|民|議|消防|警察|教育|方[面向]|在住|居住|に住|にお住|から来)/;
 /** Stands in for a town's name while the gazetteer has none, so that the import can ask for them. */
-const TOWN_LIKE = /^(?![内全のでにはをとやがへ])[^\s、。〓(のでに]{1,20}/;
+const TOWN_LIKE = /^(?![内全のでにはをとやがへ])(?:(?![のでに])[一-龥々ァ-ヶーぁ-ん\d]){1,20}/;
+
+/** In 大和田町浅川河川敷 nothing but the landmark shows where the town's name ends. */
+const TOWN_BEFORE_LANDMARK =
+  /^[^、。内の]{1,8}?(?:町(?=[^、。]{0,8}(?:河川敷|橋|公園|交差点|通り|街道|駅|学校|団地))|(?=先))/;
 
 interface Mention {
   place: Place;
@@ -22,11 +26,18 @@ interface Mention {
 function mentionsIn(text: string, { served = [], ...within }: Whereabouts, gazetteer: Gazetteer): Mention[] {
   const scopes =
     served.length > 0 ? served.map((municipalityCode) => ({ ...within, municipalityCode })) : [within];
-  const found = scopes.flatMap((scope) => gazetteer.findIn(text, scope));
+  // The gazetteer reads past white space, and would join the end of one line to the start of the next.
+  const found = scopes.flatMap((scope) => gazetteer.findIn(text.replaceAll('\n', '、'), scope));
   const byStart = new Map<number, Mention | null>();
   for (const { place, start, end } of found.sort((a, b) => a.start - b.start)) {
-    const agreed = !byStart.has(start) || byStart.get(start)?.place.name === place.name;
-    byStart.set(start, agreed ? { place, following: text.slice(end, end + 20) } : null);
+    const agreed =
+      !byStart.has(start) || byStart.get(start)?.place.municipalityCode === place.municipalityCode;
+    const following = text.slice(end, end + 20);
+    const town = place.town ? undefined : TOWN_BEFORE_LANDMARK.exec(following)?.[0];
+    byStart.set(
+      start,
+      agreed ? { place: (town && gazetteer.locate(place.name + town)) || place, following } : null,
+    );
   }
   return [...byStart.values()]
     .filter((mention) => mention !== null)

@@ -35,7 +35,7 @@ const STALE_DATE_MS = 3 * DAY_MS;
 
 const YEAR = '((?:令和|平成|R|H) ?(?:\\d{1,2}|元)|\\d{4})';
 const DATES = [
-  new RegExp(`(?<!\\d)(?:${YEAR} ?年(?:\\([^()]{1,8}\\))? ?)?(\\d{1,2}) ?月 ?(\\d{1,2}) ?日`),
+  new RegExp(`(?<!\\d)(?:${YEAR} ?年(?:\\([^()]{1,8}\\))? ?)?(\\d{1,2}) ?月 ?(\\d{1,2}) ?(?=[日~午])`),
   new RegExp(`(?<!\\d)${YEAR}[/.-](\\d{1,2})[/.-](\\d{1,2})(?!\\d)`),
   /(?<![\d/])()(\d{1,2})\/(\d{1,2})(?![\d/])/,
   /(?<![\d月])()()(\d{1,2})日(?=[ 、の]?(?:\([月火水木金土日]|午[前後]|\d{1,2}[時:]|未明|早朝|[朝昼夕夜]))/,
@@ -90,7 +90,7 @@ export function readTime(text: string, publishedAt: Date): StatedTime {
   const stale =
     written !== null &&
     relative !== null &&
-    /[本昨]日[ 、(]{0,2}(?:令和|\d)/.test(figures) &&
+    /^\D*[本昨]日/.test(figures) &&
     (written > publishedAt.getTime() || relative - written > STALE_DATE_MS);
   return {
     day: stale ? relative : (written ?? relative),
