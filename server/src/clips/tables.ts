@@ -1,1 +1,3 @@
-export type ClipTables = Record<never, never>;
+export interface ClipTables {
+  clips: { user_id: string; incident_id: number; created_at: Date };
+}
