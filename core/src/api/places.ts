@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { LANGUAGES } from '../language';
 import { latSchema, lngSchema, numeric, optionalParam } from './common';
 
 export const PLACE_KINDS = ['prefecture', 'municipality', 'town', 'station', 'school', 'postcode'] as const;
@@ -29,3 +30,8 @@ export const geocodeQuerySchema = z.object({
 });
 
 export const reverseGeocodeQuerySchema = z.object({ lat: numeric(latSchema), lng: numeric(lngSchema) });
+
+export const mapStyleQuerySchema = z.object({
+  theme: z.enum(['light', 'dark']).default('light'),
+  language: z.enum(LANGUAGES).default('ja'),
+});

@@ -1,6 +1,7 @@
 import { haversineKm, type LatLng } from '@machiakari/core/geo';
 import { foldName } from '../../src/places/fold';
 import { closest, midmost } from '../../src/places/points';
+import { CORRECTIONS } from './corrections';
 import { groupBy, load, loadRows } from './packages';
 import { hasTown } from './postcodes';
 import { stops } from './train-data';
@@ -32,13 +33,8 @@ const outlines = groupBy(
   ({ state_ja }) => state_ja,
 );
 
-/** Town halls, to about a kilometre, where the packages have no point or a wrong one. */
-const CORRECTIONS: Record<string, LatLng> = {
-  '40544': { lat: 33.24, lng: 130.55 }, // 広川町
-  '40608': { lat: 33.61, lng: 130.85 }, // 大任町
-  '40646': { lat: 33.58, lng: 131.16 }, // 上毛町
-  '47207': { lat: 24.34, lng: 124.16 }, // 石垣市
-};
+/** Stands in for a population that GeoNames lacks. It only ranks search results and labels. */
+const USUAL_POPULATION: Record<string, number> = { 区: 350_000, 市: 60_000, 町: 10_000, 村: 3000 };
 const FUKUOKA = { lat: 33.55, lng: 130.6 };
 const REACH_KM = { municipality: 35, prefecture: 80, ward: 22 };
 
@@ -67,16 +63,13 @@ export function locateMunicipality(code: string, prefecture: string, name: strin
   const named = settlements.filter(({ names }) => names.includes(key) || names.includes(key.slice(0, -1)));
   const settlement =
     named.find(({ admin3Code }) => admin3Code === code) ??
-    named.find((place) => haversineKm(place, around) <= withinKm) ??
-    settlements.find(({ admin3Code }) => admin3Code === code);
-  const { office, namesake, inTowns } = stationsOf(
-    code,
-    name,
-    settlement ?? around,
-    settlement ? 6 : outline ? 12 : withinKm,
-  );
-  const point = CORRECTIONS[code] ?? office ?? settlement ?? namesake ?? outline ?? midmost(inTowns);
-  return point && { lat: point.lat, lng: point.lng, population: settlement?.population ?? 0 };
+    named.find((place) => haversineKm(place, around) <= withinKm);
+  const stationReachKm = settlement ? 4 : outline ? 10 : withinKm;
+  const { office, namesake, inTowns } = stationsOf(code, name, settlement ?? around, stationReachKm);
+  const part = settlements.find(({ admin3Code }) => admin3Code === code);
+  const point = CORRECTIONS[code] ?? office ?? settlement ?? namesake ?? outline ?? part ?? midmost(inTowns);
+  const population = settlement?.population || (USUAL_POPULATION[name.slice(-1)] ?? 0);
+  return point && { lat: point.lat, lng: point.lng, population };
 }
 
 /** No package has the wards, so each stands at one of its stations until towns are imported. */

@@ -1,9 +1,10 @@
-import { bboxAround } from '@machiakari/core/geo';
+import { bboxAround, haversineKm } from '@machiakari/core/geo';
 import type { BundledStation } from '../../src/places/bundle';
 import { PointIndex } from '../../src/places/point-index';
 import { closest } from '../../src/places/points';
 import { readName } from '../../src/places/readings';
 import { areas } from './areas';
+import { STATION_READINGS } from './corrections';
 import { readingsOf } from './dictionary';
 import { hasTown } from './postcodes';
 import { stops, type Stop } from './train-data';
@@ -23,10 +24,26 @@ function municipalityCodeOf(stop: Stop): string {
   return area.code;
 }
 
-function readingsOfStop({ name }: Stop): string[] {
-  const whole = readingsOf(name);
-  const inParts = whole.length === 0 && readName(name.replaceAll('・', ''), (part) => readingsOf(part)[0]);
-  return inParts ? [inParts] : whole;
+const NEIGHBOUR_KM = 6;
+
+function readInParts(name: string, ...parts: string[]): string[] {
+  const reading = readName(name, (part) =>
+    parts.length === 0 || parts.includes(part) ? known(part)[0] : undefined,
+  );
+  return reading ? [reading] : [];
+}
+
+function known(name: string): string[] {
+  const stated = STATION_READINGS.get(name);
+  return stated ? [stated] : readingsOf(name);
+}
+
+function readingsOfStop(stop: Stop): string[] {
+  const name = stop.name.replaceAll('・', '');
+  // 南新宿 is read like the 新宿 beside it, whatever a far town of that spelling is called.
+  const base = stops.find((other) => other.name === name.slice(1) && haversineKm(other, stop) < NEIGHBOUR_KM);
+  const readings = [...(base ? readInParts(name, base.name) : []), ...known(name)];
+  return readings.length > 0 ? readings : readInParts(name);
 }
 
 export const stations = stops.map((stop): BundledStation => ({

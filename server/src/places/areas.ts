@@ -27,6 +27,16 @@ const SUFFIX_KANA: Record<string, RegExp> = {
   村: /(そん|むら)$/,
 };
 
+/** Kana does not show where a long vowel ends and the next word begins. */
+const IRREGULAR_LABELS: Record<string, string> = {
+  真岡市: 'Moka',
+  邑楽町: 'Ora',
+  小海町: 'Koumi',
+  甲良町: 'Kora',
+  箕面市: 'Minoh',
+  豊後大野市: 'Bungo-ono',
+};
+
 const byCode = lazy(() => {
   const areas = new Map<string, Area>();
   // The file is in order of code, which puts every area after the one that holds it.
@@ -35,7 +45,7 @@ const byCode = lazy(() => {
     const parent = areas.get(city ?? code.slice(0, 2));
     const suffix = SUFFIX_KANA[name.slice(-1)];
     const stem = suffix ? { name: name.slice(0, -1), kana: kana.replace(suffix, '') } : { name, kana };
-    const label = capitalise(romanise(stem.kana)) + (city ? ' Ward' : '');
+    const label = (IRREGULAR_LABELS[name] ?? capitalise(romanise(stem.kana))) + (city ? ' Ward' : '');
     const area: Area = {
       ...row,
       parent,

@@ -9,7 +9,7 @@ async function importFiles(db: Db, sources: string[]): Promise<void> {
     const { towns, schools, changed, skipped } = await importGazetteer(db, source);
     console.log(`${source}: ${towns} towns and ${schools} schools, of which ${changed} are new or changed.`);
     if (skipped > 0)
-      console.log(`  ${skipped} rows lack a name, a point or a known municipality, and were left out.`);
+      console.log(`  ${skipped} rows were left out: no name, an unknown municipality, or not in Japan.`);
   }
 }
 

@@ -43,13 +43,17 @@ function foldPiece(piece: string): string {
   return (SMALL_NUMBER.test(plain) ? KANJI_NUMBERS[Number(plain)] : VARIANTS.get(plain)) ?? plain;
 }
 
-/** Evens out width, kana, variant kanji and numerals (北５条 becomes 北五条), and drops spaces, 大字 and 字. */
+/**
+ * Evens out width, kana, variant kanji and numerals (北５条 becomes 北五条), and drops spaces, 大字 and 字
+ * (though not from 十字 or 大文字).
+ */
 export function fold(text: string): Folded {
   let key = '';
   const offsets: number[] = [];
   for (let at = 0; at < text.length;) {
     let piece = text.charAt(at);
     if (isPlainKanji(piece)) key += VARIANTS.get(piece) ?? piece;
+    else if (piece === '字' && /[十文]$/.test(key)) key += piece;
     else {
       PIECE.lastIndex = at;
       piece = PIECE.exec(text)?.[0] ?? piece;

@@ -1,3 +1,4 @@
+import { createHash } from 'node:crypto';
 import type { Place } from '@machiakari/core/api/places';
 import type { LatLng } from '@machiakari/core/geo';
 import { scopeOf, type Within } from './address/area-names';
@@ -6,6 +7,9 @@ import { locate } from './address/locate';
 import { allAreas, areaOf } from './areas';
 import { holdImported, type Imported } from './holdings';
 import { gatherLandmarks } from './landmarks';
+import { lazy } from './lazy';
+import type { Tile } from './map/tile';
+import { cacheTiles } from './map/tile-cache';
 import { surveyNearby } from './nearby';
 import { createSearch, type SearchOptions } from './search/search';
 
@@ -35,6 +39,10 @@ export interface Gazetteer {
   search(typed: string, options: SearchOptions): Place[];
   /** Does the first search's indexing in short turns, so that a server keeps answering meanwhile. */
   prepareSearch(): Promise<void>;
+  /** A vector tile of the browser's base map. */
+  mapTile(tile: Tile): Promise<Buffer>;
+  /** Changes with what has been imported, so that browsers let go of the tiles that they have kept. */
+  edition(): string;
 }
 
 export function createGazetteer(imported: Imported): Gazetteer {
@@ -59,5 +67,11 @@ export function createGazetteer(imported: Imported): Gazetteer {
     nearest: (point, within) => nearest(point, scopeOf(within)),
     couldHold,
     ...createSearch(holdings, landmarks),
+    mapTile: cacheTiles(holdings, landmarks),
+    edition: lazy(() => {
+      const hash = createHash('sha1');
+      for (const rows of [...imported.towns.values(), ...imported.schools.values()]) hash.update(rows);
+      return hash.digest('hex').slice(0, 8);
+    }),
   };
 }

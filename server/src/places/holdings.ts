@@ -15,6 +15,11 @@ export interface Imported {
   schools: Map<string, string>;
 }
 
+export interface School extends LatLng {
+  area: Area;
+  name: string;
+}
+
 type SchoolRow = [name: string, lat: number, lng: number];
 
 /** A municipality's bundled point is kept if one of its towns is this close. */
@@ -25,6 +30,9 @@ export function holdImported(imported: Imported) {
   const rowsOf = <Row>(table: keyof Imported, { code }: Area) =>
     JSON.parse(imported[table].get(code) ?? '[]') as Row[];
   const townsIn = lazyPer((area: Area) => gatherTowns(area, rowsOf<TownRow>('towns', area)));
+  const schoolsIn = lazyPer((area: Area) =>
+    rowsOf<SchoolRow>('schools', area).map(([name, lat, lng]): School => ({ lat, lng, area, name })),
+  );
 
   function centreOf(area: Area): LatLng {
     if (!area.parent) return area;
@@ -44,7 +52,8 @@ export function holdImported(imported: Imported) {
       return names;
     }),
     spotIndex: lazy(() => new PointIndex(allAreas().flatMap((area) => townsIn(area).spots))),
-    schoolsIn: (area: Area) => rowsOf<SchoolRow>('schools', area),
+    schoolsIn,
+    schoolIndex: lazy(() => new PointIndex(allAreas().flatMap(schoolsIn))),
     placeOfArea: lazyPer((area: Area): Place => areaPlace(area, centreOf(area))),
   };
 }

@@ -4,8 +4,8 @@ import { areaOf, type Area } from './areas';
 import { bundled, type BundledStation } from './bundle';
 import { romajiByDictionary, romajiOfTown } from './english';
 import { foldName } from './fold';
-import type { Holdings } from './holdings';
-import { lazy, lazyPer } from './lazy';
+import type { Holdings, School } from './holdings';
+import { lazy } from './lazy';
 import { areaPlace, spotPlace } from './place';
 import { closest } from './points';
 import { capitalise, romanise, soundOf } from './romaji';
@@ -41,7 +41,7 @@ const SCHOOLS: Suffix[] = [
 export const SUFFIXES = [STATION, ...SCHOOLS];
 
 /** Who runs a school, which people leave out: 新宿区立, 県立. */
-export const FOUNDER = /^.{0,8}?[都道府県市区町村国私]立(?=.{3})/;
+const FOUNDER = /^.{0,8}?[都道府県市区町村国私]立(?=.{3})/;
 const SAME_TOWN_KM = 1;
 
 export function gatherLandmarks(holdings: Holdings) {
@@ -72,7 +72,7 @@ export function gatherLandmarks(holdings: Holdings) {
     ];
   }
 
-  function school(area: Area, name: string, { lat, lng }: LatLng): Landmark {
+  function school({ area, name, lat, lng }: School): Landmark {
     const suffix = SCHOOLS.find(({ ja }) => name.endsWith(ja)) ?? NO_SUFFIX;
     const short = name.replace(FOUNDER, '');
     const stem = short.slice(0, short.length - suffix.ja.length);
@@ -92,9 +92,7 @@ export function gatherLandmarks(holdings: Holdings) {
 
   return {
     stations: lazy(() => bundled('stations').flatMap(station)),
-    schoolsIn: lazyPer((area: Area) =>
-      holdings.schoolsIn(area).map(([name, lat, lng]) => school(area, name, { lat, lng })),
-    ),
+    school,
     placeOf(landmark: Landmark): Place {
       const { area, kind, name } = landmark;
       const { point: spot, km } = closest(holdings.townsIn(area).spots, landmark);

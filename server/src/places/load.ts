@@ -13,7 +13,7 @@ async function fetchPacked(
   const row = sql`json_build_array(${sql.join(columns.map((column) => sql.ref(column)))})`;
   const { rows } = await sql<{ code: string; packed: string }>`
     select municipality_code as code, json_agg(${row})::text as packed
-    from ${sql.table(table)} group by municipality_code`.execute(db);
+    from ${sql.table(table)} group by 1 order by 1`.execute(db);
   return new Map(rows.map(({ code, packed }) => [code, packed]));
 }
 

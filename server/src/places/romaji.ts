@@ -1,7 +1,7 @@
 import { toHiragana, toRomaji } from 'wanakana';
 
 /** Long vowels, which signs leave unmarked. In 丸の内, 勝浦 and 広尾 the second vowel starts a new word. */
-const LONG_VOWEL = /(?<=[ou])u(?!ra\b|e|(?<=(?:n|set|ji|mot|k[ai]k)ou)chi|mi\b)|(?<=o)o(?!\b|ka\b)/g;
+const LONG_VOWEL = /(?<=[ou])u(?!ra\b|(?<=nou)e|(?<=(?:n|set)ou)chi)|(?<=o)o(?!\b|ka\b)/g;
 
 /** Hepburn as on signs, in lower case: とうきょう is "tokyo". */
 export function romanise(kana: string): string {
@@ -11,7 +11,7 @@ export function romanise(kana: string): string {
 }
 
 export function capitalise(words: string): string {
-  return words.replace(/(?<=^| )[a-z]/g, (initial) => initial.toUpperCase());
+  return words.replace(/(?<=^| )[a-z]/g, (initial) => initial.toUpperCase()).replace(/^Jr /, 'JR ');
 }
 
 const HEPBURN: Record<string, string> = {

@@ -2,8 +2,20 @@ import { pageSchema } from '@machiakari/core/api/common';
 import { geocodeQuerySchema, placeSchema, reverseGeocodeQuerySchema } from '@machiakari/core/api/places';
 import { refusals } from '@machiakari/core/refusal';
 import type { Routes } from '../http/api';
+import { mapRoutes } from './map/routes';
 
 export const placeRoutes: Routes = (api, services) => {
+  // Indexing every town takes seconds, which the first person to search should not have to wait.
+  const prepare = () =>
+    void services
+      .gazetteer()
+      .then((gazetteer) => gazetteer.prepareSearch())
+      .catch((error: unknown) =>
+        services.log.warn({ err: error }, 'the gazetteer could not be loaded ahead of use'),
+      );
+  api.addHook('onListen', async () => prepare());
+  services.signals.on('gazetteer', prepare);
+
   api.get(
     '/geocode',
     {
@@ -36,4 +48,6 @@ export const placeRoutes: Routes = (api, services) => {
       return place;
     },
   );
+
+  return mapRoutes(api, services);
 };

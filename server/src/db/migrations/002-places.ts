@@ -5,8 +5,8 @@ create table towns (
   hamlet text collate "C" not null,
   namesake smallint not null,
   romaji text,
-  lat double precision not null,
-  lng double precision not null,
+  lat double precision,
+  lng double precision,
   primary key (municipality_code, name, hamlet, namesake)
 );
 

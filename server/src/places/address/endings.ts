@@ -29,11 +29,21 @@ export function endsName(following: string): boolean {
   return following === '' || AFTER_A_NAME.test(following);
 }
 
-const BLOCK = new RegExp(
-  `^\\s*(\\d+|${KANJI_NUMBER})(?:\\s*(丁目?)|(?=${DASH}(?:\\d+|${KANJI_NUMBER})(${DASH}\\d)?|${DASH}?\\s*$))`,
+const HAMLET = new RegExp(
+  `^${NAME_CHARACTER}{2,}(?<![町丘台通条丁目]|団地|タウン|駅)(?!${NAME_CHARACTER}|\\d+[丁条線])`,
+  'u',
 );
 
-export interface StatedBlock {
+/** Whether the text opens with a name that does not end as the names of towns do. */
+export function couldBeHamlet(following: string): boolean {
+  return HAMLET.test(following);
+}
+
+const BLOCK = new RegExp(
+  `^\\s*字?(\\d+|${KANJI_NUMBER})(?:\\s*(丁目?)|(?=${DASH}(?:\\d+|${KANJI_NUMBER})(${DASH}\\d)?|${DASH}?\\s*$))`,
+);
+
+interface StatedBlock {
   number: number;
   length: number;
   /** False for "2-1", which in a town without 丁目 is a lot number. */

@@ -2,7 +2,8 @@ import type { Place } from '@machiakari/core/api/places';
 import { areasOf, type Area } from '../areas';
 import { fold } from '../fold';
 import type { Holdings } from '../holdings';
-import { matchAddress, matchTownIn, type AddressMatch, type Reading } from './match-address';
+import { matchAddress, matchTownIn, townWins, type AddressMatch } from './match-address';
+import type { Reading } from './match-town';
 
 export interface Mention {
   place: Place;
@@ -22,14 +23,14 @@ function matchMention(reading: Reading, position: number, scope: Area[]): Addres
   if (MID_WORD.test(text)) return full && full.end - start >= SHORTEST_SURE_NAME ? full : undefined;
 
   const bare = matchTownIn(reading, scope, position);
-  if (!bare || (full && full.end >= bare.end)) return full;
+  if (!bare || !townWins(bare, full, scope)) return full;
   // Many towns are named with everyday words, and the wider the scope, the more of them there are.
   const words = text.slice(start, bare.end);
   return (scope[0]?.parent ? words.length > 1 : words.includes('丁目')) ? bare : full;
 }
 
 export function findInText(holdings: Holdings, text: string, hinted: Area[]): Mention[] {
-  const reading = { holdings, folded: fold(text) };
+  const reading = { holdings, folded: fold(text), isProse: true };
   const mentions: Mention[] = [];
   let scope = hinted;
   let readUpTo = 0;

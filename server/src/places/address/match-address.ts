@@ -1,10 +1,8 @@
 import type { Place } from '@machiakari/core/api/places';
 import { liesIn, type Area } from '../areas';
-import type { Folded } from '../fold';
-import type { Holdings } from '../holdings';
 import { spotPlace } from '../place';
 import { municipalityNames, prefectureNames } from './area-names';
-import { matchTown } from './match-town';
+import { matchTown, type Reading } from './match-town';
 
 export interface AddressMatch {
   /** Null if the words could mean any of several places. */
@@ -13,27 +11,23 @@ export interface AddressMatch {
   end: number;
 }
 
-/** One text being read against the gazetteer. */
-export interface Reading {
-  holdings: Holdings;
-  folded: Folded;
-}
-
 function areaMatch({ holdings, folded }: Reading, area: Area | undefined, position: number): AddressMatch {
   return { place: area ? holdings.placeOfArea(area) : null, end: (folded.offsets[position - 1] ?? 0) + 1 };
 }
 
 /** A town of any of these areas, named without them. */
-export function matchTownIn(
-  { holdings, folded }: Reading,
-  areas: Area[],
-  start: number,
-): AddressMatch | undefined {
+export function matchTownIn(reading: Reading, areas: Area[], start: number): AddressMatch | undefined {
   for (const area of areas) {
-    const match = matchTown(holdings, area, folded, start);
+    const match = matchTown(reading, area, start);
     if (match?.spot) return { place: spotPlace(match.spot), end: match.end };
   }
   return undefined;
+}
+
+/** Whether a town of the scope reads better than a full address. Within 小平市, 小川町 is its town, not Saitama's. */
+export function townWins(town: AddressMatch, full: AddressMatch | undefined, [area]: Area[]): boolean {
+  if (full?.end !== town.end) return town.end > (full?.end ?? 0);
+  return area?.parent !== undefined && full.place?.municipalityCode !== area.code;
 }
 
 /** Of municipalities that share a name: those in the scope, else those of its prefecture, else all. */

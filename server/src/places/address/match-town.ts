@@ -2,10 +2,19 @@ import type { Area } from '../areas';
 import { foldName, written, type Folded } from '../fold';
 import type { Holdings } from '../holdings';
 import { NameIndex } from '../name-index';
-import { isRepeated, wholeOf, type Spot, type Town } from '../towns';
-import { endsName, statedBlock } from './endings';
+import { closest } from '../points';
+import { isRepeated, KYOTO_CITY, wholeOf, type Spot, type Town } from '../towns';
+import { couldBeHamlet, endsName, statedBlock } from './endings';
 
-export interface TownMatch {
+/** One text being read against the gazetteer. */
+export interface Reading {
+  holdings: Holdings;
+  folded: Folded;
+  /** Running text, where the word after a name need not be part of an address. */
+  isProse?: boolean;
+}
+
+interface TownMatch {
   /** Undefined if the name is that of several towns. */
   spot: Spot | undefined;
   /** Where it ends in the text as written. */
@@ -13,7 +22,8 @@ export interface TownMatch {
 }
 
 const LOOK_AHEAD = 16;
-const KYOTO_CITY = '26100';
+const RURAL_SPACING_KM = 0.6;
+const LOT_NUMBER = /^(?:字|\s*\d{3})/;
 /** In Kyoto the way from a crossing comes before the town: 寺町通御池上る上本能寺前町. */
 const KYOTO_DIRECTIONS = /^[^、。]{2,24}(?:[上下]ケ?ル|[東西]入ル?)(?:[一二三四五六七八九十]+[丁筋]目)?/;
 /** The same with 上る cut down to 上, or left out. */
@@ -66,6 +76,12 @@ export function matchBlock(towns: readonly Town[], rest: string): { spots: Spot[
   return { spots, length: spots.length > 0 || rest.includes('丁') ? stated.length : 0 };
 }
 
+/** Where part of a town has been given 丁目, lot numbers live on in the rest of it. */
+function wholeTowns(towns: readonly Town[], rest: string): Spot[] {
+  const withLots = towns.length > 1 && LOT_NUMBER.test(rest) ? towns.filter(({ own }) => own.length > 0) : [];
+  return (withLots.length > 0 ? withLots : towns).map(wholeOf);
+}
+
 /** Of towns whose names fold alike, such as 大字本郷 and 本郷, the one that was meant. */
 function choose(spots: Spot[], before: string): Spot | undefined {
   if (spots.length === 1) return spots[0];
@@ -76,34 +92,42 @@ function choose(spots: Spot[], before: string): Spot | undefined {
   return rivals.every(({ town }) => town.area === first?.town.area) ? first : undefined;
 }
 
-function matchAt(holdings: Holdings, area: Area, folded: Folded, start: number): TownMatch | undefined {
+/** Whether the town is country: it has no 丁目, and no other town lies close by. */
+function isRural({ holdings }: Reading, town: Town): boolean {
+  if (town.name.length < 2 || town.parts.some(({ block }) => block)) return false;
+  const others = holdings.townsIn(town.area).spots.filter((spot) => spot.town !== town && !spot.isHamlet);
+  return closest(others, wholeOf(town)).km >= RURAL_SPACING_KM;
+}
+
+function matchAt(reading: Reading, area: Area, start: number): TownMatch | undefined {
+  const { holdings, folded } = reading;
   for (const { items: towns, end: position } of holdings.townNamesIn(area).at(folded.key, start)) {
     for (const town of position < folded.key.length ? towns : []) {
       const hamlet = town.parts.some(({ isHamlet }) => isHamlet) && matchHamlet(town, folded, position);
       if (hamlet) return hamlet;
     }
-    if (!endsCleanly(folded, position)) continue;
     const end = textEnd(folded, position);
-    const { spots, length } = matchBlock(towns, following(folded, end));
-    const spot = choose(spots.length > 0 ? spots : towns.map(wholeOf), folded.text.slice(0, end));
+    const rest = following(folded, end);
+    // The gazetteer lacks most hamlets, and people write them without their 字: 井川町黒坪新間.
+    const isWholeName =
+      endsCleanly(folded, position) ||
+      (!reading.isProse && couldBeHamlet(rest) && towns.every((town) => isRural(reading, town)));
+    if (!isWholeName) continue;
+    const { spots, length } = matchBlock(towns, rest);
+    const spot = choose(spots.length > 0 ? spots : wholeTowns(towns, rest), folded.text.slice(0, end));
     return { spot: spot && !spot.part && isRepeated(spot.town) ? undefined : spot, end: end + length };
   }
   return undefined;
 }
 
 /** The town of this area whose whole name stands at `start` of the key. */
-export function matchTown(
-  holdings: Holdings,
-  area: Area,
-  folded: Folded,
-  start: number,
-): TownMatch | undefined {
+export function matchTown(reading: Reading, area: Area, start: number): TownMatch | undefined {
   if ((area.city ?? area.code) === KYOTO_CITY) {
     for (const pattern of [KYOTO_DIRECTIONS, KYOTO_STREET]) {
-      const street = pattern.exec(folded.key.slice(start))?.[0];
-      const match = street && matchAt(holdings, area, folded, start + street.length);
+      const street = pattern.exec(reading.folded.key.slice(start))?.[0];
+      const match = street && matchAt(reading, area, start + street.length);
       if (match) return match;
     }
   }
-  return matchAt(holdings, area, folded, start);
+  return matchAt(reading, area, start);
 }

@@ -12,19 +12,21 @@ export interface GazetteerImport {
   schools: number;
   /** Of those, how many were new or different. */
   changed: number;
-  /** Rows without a name, a known municipality or a point. */
+  /** Rows without a name or a known municipality, or outside Japan. */
   skipped: number;
 }
 
 const BATCH_ROWS = 5000;
 
+/** One publisher's file has readings that the other's lacks, and the other has newer points. */
+const MERGED_TOWN = sql`
+  (coalesce(excluded.romaji, old.romaji), coalesce(excluded.lat, old.lat), coalesce(excluded.lng, old.lng))`;
+
 const UPSERTS = {
   towns: sql`
     insert into towns as old select code, name, hamlet, namesake, romaji, lat, lng from batch
     on conflict (municipality_code, name, hamlet, namesake) do update
-      set romaji = coalesce(excluded.romaji, old.romaji), lat = excluded.lat, lng = excluded.lng
-      where (old.romaji, old.lat, old.lng)
-        is distinct from (coalesce(excluded.romaji, old.romaji), excluded.lat, excluded.lng)`,
+      set (romaji, lat, lng) = ${MERGED_TOWN} where (old.romaji, old.lat, old.lng) is distinct from ${MERGED_TOWN}`,
   schools: sql`
     insert into schools as old select code, name, namesake, lat, lng from batch
     on conflict (municipality_code, name, namesake) do update set lat = excluded.lat, lng = excluded.lng

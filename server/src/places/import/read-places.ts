@@ -6,14 +6,14 @@ import { foldName } from '../fold';
 import { presentCodeOfTown } from '../former-areas';
 import type { PlaceTables } from '../tables';
 
-export interface PlaceRow extends LatLng {
+export interface PlaceRow extends Partial<LatLng> {
   code: string;
   name: string;
   hamlet: string;
   romaji: string | null;
 }
 
-/** A file's rows. One that lacks a name, a known municipality or a point in Japan is undefined. */
+/** A file's rows. One that lacks a name or a known municipality, or lies outside Japan, is undefined. */
 export interface PlaceFile {
   table: keyof PlaceTables;
   rows: AsyncIterable<PlaceRow | undefined>;
@@ -28,9 +28,11 @@ export function isTownHeader(cells: string[]): boolean {
 }
 
 function checked(row: PlaceRow): PlaceRow | undefined {
+  const { lat, lng = NaN } = row;
+  if (lat !== undefined && !bboxHolds(JAPAN_BBOX, { lat, lng })) return undefined;
   // A spreadsheet drops the leading zero.
   row.code = presentCodeOfTown(row.code.padStart(5, '0'), row.name);
-  return row.name && areaOf(row.code) && bboxHolds(JAPAN_BBOX, row) ? row : undefined;
+  return row.name && areaOf(row.code) ? row : undefined;
 }
 
 /** "KITA5-JONISHI 4" becomes "kita 5-jo nishi": the town's name without its 丁目. */
@@ -52,8 +54,8 @@ async function* readTowns({ header, rows }: Document & { kind: 'table' }) {
       name: hasTown ? town.replace(/[0-9０-９]+(?=丁)/, foldName) : hamlet,
       hamlet: hasTown ? hamlet : '',
       romaji: tidyRomaji(romaji),
-      lat: Number(lat),
-      lng: Number(lng),
+      lat: lat ? Number(lat) : undefined,
+      lng: lat ? Number(lng) : undefined,
     });
   }
 }

@@ -6,7 +6,7 @@ import { foldName } from '../fold';
 import type { Holdings } from '../holdings';
 import type { Landmark, Landmarks } from '../landmarks';
 import { soundOf } from '../romaji';
-import { wholeOf, type Spot } from '../towns';
+import { isRepeated, wholeOf, type Spot } from '../towns';
 
 export type Findable = (Area | Spot | Landmark) & LatLng;
 
@@ -66,11 +66,11 @@ export function compileCatalogue(holdings: Holdings, landmarks: Landmarks) {
       for (const [key, stem] of areaKeys(area)) add(key, stem, areaWeight(area), area, area);
       for (const town of holdings.townsIn(area).towns) {
         const weight = 16 + 2 * size(area) + (town.own.length === 0 ? Math.min(town.parts.length, 8) / 2 : 0);
-        for (const spot of town.own.length > 0 ? town.own : [wholeOf(town)])
+        for (const spot of isRepeated(town) ? town.own : [wholeOf(town)])
           for (const key of [foldName(town.name), soundOf(romajiOfTown(town))])
             add(key, key, weight, area, spot);
       }
-      landmarks.schoolsIn(area).forEach(addLandmark);
+      holdings.schoolsIn(area).map(landmarks.school).forEach(addLandmark);
       yield;
     }
     landmarks.stations().forEach(addLandmark);
