@@ -1,5 +1,5 @@
 import type { Mark } from '../art/drawing';
-import type { CatalogueItem, Place } from './catalogue';
+import { type CatalogueItem, type Place, shapeNamed } from './catalogue';
 import { paintParts } from './paint';
 import type { Part } from './shape';
 import { BODY } from './shapes/body';
@@ -38,7 +38,7 @@ const dashed = (parts: readonly Part[]) => paintParts(parts.map(([, d]) => ['unk
 
 /** Left bare, these parts would read as bald or undressed, which the report does not say. */
 const UNDESCRIBED: Partial<Record<Place, Mark[]>> = {
-  hair: dashed(HAIR.hair.parts),
+  hair: dashed(HAIR.hair.parts.slice(0, 1)),
   top: dashed(TOPS.top.parts),
   bottom: dashed(BOTTOMS.bottoms.parts),
   feet: dashed(WORN.shoes.parts),
@@ -47,13 +47,15 @@ const UNDESCRIBED: Partial<Record<Place, Mark[]>> = {
 /** The person alone, without vehicle or frame. Of two items for one place, the first is drawn. */
 export function figureMarks(items: readonly CatalogueItem[]): Mark[] {
   const hatted = items.some(({ shape }) => shape.slot === 'hat');
+  const hoodie = items.find(({ shape }) => shape === shapeNamed('hoodie'));
   const behind: Mark[] = [];
   const inFront = BACK_TO_FRONT.flatMap((layer) => {
     if (typeof layer !== 'string') return paintParts(layer);
     const item = items.find(({ shape }) => shape.place === layer);
     if (!item) return UNDESCRIBED[layer] ?? [];
     behind.push(...paintParts(item.shape.behind, item.colour));
-    return paintParts((hatted && item.shape.tall ? HAIR.hair : item.shape).parts, item.colour);
+    const { parts } = hatted && item.shape.tall ? HAIR.hair : item.shape;
+    return paintParts(parts, item.itemId === 'hood' ? hoodie?.colour : item.colour);
   });
   return [...behind, ...inFront];
 }

@@ -2,7 +2,7 @@ import type { Mark } from '../art/drawing';
 import { FIGURE_INKS, type Paint, UNSTATED } from './colours';
 import type { Part } from './shape';
 
-const { faint, outline, unsaid } = FIGURE_INKS;
+const { faint, lamplight, outline, unsaid } = FIGURE_INKS;
 const EDGE = 1.3;
 
 function marksOf([role, d]: Part, paint: Paint): Mark[] {
@@ -38,8 +38,8 @@ function marksOf([role, d]: Part, paint: Paint): Mark[] {
     case 'unknown':
       // The first mark hides the outline of the body beneath.
       return [
-        { d, fill: unsaid, stroke: unsaid, strokeWidth: EDGE },
-        { d, stroke: faint, strokeWidth: 1.1, strokeDasharray: '2 2.8' },
+        { d, fill: lamplight, stroke: lamplight, strokeWidth: EDGE },
+        { d, stroke: faint, strokeWidth: 1.5, strokeDasharray: '2.4 3' },
       ];
     default:
       return [{ d, fill: FIGURE_INKS[role], stroke: outline, strokeWidth: role === 'skin' ? EDGE : 1 }];

@@ -31,8 +31,6 @@ export const legendWords = defineWords(
     },
     hatched: { name: '斜線', meaning: '記載はあるものの、色が不明なものです。' },
     dashed: { name: '点線', meaning: '記載のない部分です。顔・肌の色・体型はすべて共通です。' },
-    categories: '情報の種類',
-    animals: '動物',
     posts: '投稿の種類',
   },
   {
@@ -53,8 +51,6 @@ export const legendWords = defineWords(
     },
     hatched: { name: 'Hatched', meaning: 'Reported, but without a colour.' },
     dashed: { name: 'Dashed', meaning: 'Not described. Face, skin and body are the same for everyone.' },
-    categories: 'Categories',
-    animals: 'Animals',
     posts: 'Post types',
   },
 );

@@ -12,7 +12,14 @@ const nape = (y: number) => both(`M0 20H20V${y - 3}Q12 ${y} 0 ${y}`);
 
 /** From the vaguest to the most telling: of two words for one head, the later one here is drawn. */
 export const HAIR = {
-  hair: { ja: '髪', en: 'hair', parts: [['main', `${CROWN}Q16 20 0 20Q-16 20 -18 28Z`]] },
+  hair: {
+    ja: '髪',
+    en: 'hair',
+    parts: [
+      ['main', `${CROWN}Q17 22 12 19.5Q6 22.5 0 19.5Q-6 22.5 -12 19.5Q-17 22 -18 28Z`],
+      ['seam', `M0 19V13${both('M12 19Q11.6 15 9 12.6')}`],
+    ],
+  },
   medium_hair: {
     ja: 'ふつう〜長めの髪',
     en: 'medium-length hair',
