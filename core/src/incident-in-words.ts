@@ -1,7 +1,9 @@
 import type { Incident } from './api/incidents';
-import { attributeGroupOf, attributeLabel } from './attributes/groups';
+import { attributeGroupOf, attributeLabel, type AttributeGroup } from './attributes/groups';
 import { categoryOf } from './categories';
+import { dayAndTime, fullDay } from './dates-in-words';
 import type { Language } from './language';
+import { jstParts } from './time';
 
 const TELLING_GROUPS = ['hazard', 'animal', 'act'];
 
@@ -32,4 +34,43 @@ export function incidentPlace(
 
 export function distanceInWords(km: number): string {
   return km < 0.995 ? `${Math.round(km * 100) * 10} m` : `${Number(km.toFixed(1))} km`;
+}
+
+type Timed = Pick<Incident, 'occurredAt' | 'datedAt' | 'timePrecision'>;
+
+/** When it happened, no more exactly than the source says. Null if the source does not say. */
+export function occurredInWords(
+  { occurredAt, datedAt, timePrecision }: Timed,
+  language: Language,
+): string | null {
+  const japanese = language === 'ja';
+  const { year, hour } = jstParts(occurredAt ?? datedAt);
+  if (timePrecision === 'year') return japanese ? `${year}年中（日付不明）` : `${year}, date unknown`;
+  if (occurredAt === null) return null;
+  if (timePrecision === 'minute') return dayAndTime(occurredAt, language);
+  const day = fullDay(occurredAt, language);
+  if (timePrecision === 'hour') return japanese ? `${day} ${hour}時台` : `${day}, ${hour}:00–${hour}:59 JST`;
+  return japanese ? `${day} 時刻不明` : `${day}, time unknown`;
+}
+
+const FACTS: [AttributeGroup, string][] = [
+  ['hazard', 'Hazard'],
+  ['animal', 'Animal'],
+  ['act', 'What happened'],
+  ['victim', 'Who was affected'],
+  ['setting', 'Setting'],
+  ['vehicle', 'Vehicle'],
+  ['time', 'Time of day'],
+];
+
+/** What our own fields tell a reader of English. It is no translation of the source's text. */
+export function incidentInEnglish(incident: Incident): string {
+  const { category, attributes, placeEn } = incident;
+  const facts = FACTS.flatMap(([group, heading]) => {
+    const labels = attributes
+      .filter((attribute) => attributeGroupOf(attribute) === group)
+      .map((attribute) => attributeLabel(attribute, 'en').toLowerCase());
+    return labels.length > 0 ? `${heading}: ${labels.join(', ')}.` : [];
+  });
+  return [`${categoryOf(category).en}, reported in ${placeEn}.`, ...facts].join(' ');
 }

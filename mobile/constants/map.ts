@@ -4,8 +4,6 @@ export const ZOOM = {
   widest: 3,
   prefecture: 8,
   municipality: 11,
-  /** From here on a town's circle is larger than its pin. */
-  district: 13,
   neighbourhood: 15,
   street: 16,
   closest: 19,
@@ -15,6 +13,9 @@ export const ZOOM = {
 export const NATIONAL_VIEW: Bbox = [122.9, 24, 145.9, 45.6];
 
 export const MOST_MARKS = 150;
+
+/** Between the map's edge and what floats over it. */
+export const MAP_EDGE = 12;
 
 export const RECENT_DAYS = [7, 30, 90] as const;
 export const USUAL_DAYS = 30;

@@ -1,8 +1,13 @@
+import type { Incident } from '@machiakari/core/api/incidents';
 import type { LatLng } from '@machiakari/core/geo';
+import { queryString } from '@machiakari/core/query-string';
 import { DAY_MS } from '@machiakari/core/time';
 import { router } from 'expo-router';
 import { RECENT_DAYS, USUAL_DAYS, ZOOM } from '@/constants/map';
+import type { ViewAddress } from './view-address';
 import { viewpointAt } from './viewpoint';
+
+const ZOOM_FOR = { point: ZOOM.street, town: ZOOM.neighbourhood, city: ZOOM.municipality };
 
 interface Options {
   zoom?: number;
@@ -10,11 +15,23 @@ interface Options {
   date?: string | null;
 }
 
-/** Closes whatever lies over the map and moves it to a point. */
-export function showOnMap(point: LatLng, { zoom = ZOOM.street, date }: Options = {}): void {
+function addressOf(point: LatLng, { zoom = ZOOM.street, date }: Options = {}): ViewAddress {
   const age = date === undefined ? 0 : (Date.now() - new Date(date ?? 0).getTime()) / DAY_MS;
   const days = RECENT_DAYS.find((span) => span >= Math.max(age, USUAL_DAYS)) ?? 'all';
-  const href = { pathname: '/', params: { ...viewpointAt(point, zoom), days } } as const;
+  return { ...viewpointAt(point, zoom), days };
+}
+
+/** The Map as close to an incident as its place is known. */
+export function addressOfIncident(incident: Incident): ViewAddress {
+  const date = incident.timePrecision === 'year' ? null : incident.datedAt;
+  return addressOf(incident, { zoom: ZOOM_FOR[incident.locationPrecision], date });
+}
+
+/** Closes whatever lies over the Map, and gives it this address. */
+export function openMapAt(address: ViewAddress): void {
+  const href = `/?${queryString(address)}` as const;
   if (router.canDismiss()) router.dismissTo(href);
   else router.navigate(href);
 }
+
+export const showOnMap = (point: LatLng, options?: Options) => openMapAt(addressOf(point, options));

@@ -1,5 +1,1 @@
-import { MembersOnly } from '@/components/shell/MembersOnly';
-
-export default function Route() {
-  return <MembersOnly title="me" icon="radar" invitation="Sign in to watch an area" />;
-}
+export { HomeMap as default } from '@/components/map/HomeMap';

@@ -14,7 +14,7 @@ import { useTheme } from '@/hooks/use-theme';
 import { useWords } from '@/hooks/use-words';
 import { lastViewpoint } from '@/storage/map-memory';
 import type { MapMark } from '@/types/map';
-import { radiusRing } from '@/utils/map-rings';
+import { radiusRing } from '@/utils/map-overlays';
 import { roundedPoint, viewpointAt, viewpointFitting } from '@/utils/viewpoint';
 import { LocatingDialog } from './LocatingDialog';
 

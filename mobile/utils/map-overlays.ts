@@ -1,7 +1,7 @@
 import type { LatLng } from '@machiakari/core/geo';
 import { LIMITS } from '@machiakari/core/limits';
 import { faded, type Theme } from '@/constants/theme';
-import type { MapRing } from '@/types/map';
+import type { MapMark, MapRing } from '@/types/map';
 
 /** The reach of a search or a watch. */
 export function radiusRing({ lat, lng }: LatLng, radiusKm: number, theme: Theme): MapRing {
@@ -13,4 +13,9 @@ export function radiusRing({ lat, lng }: LatLng, radiusKm: number, theme: Theme)
 export function fuzzRing({ lat, lng }: LatLng, colour: string): MapRing {
   const paint = { fill: faded(colour, 0.1), stroke: faded(colour, 0.55) };
   return { key: `${lat},${lng}`, lat, lng, radiusMetres: LIMITS.fuzzRadiusMetres, ...paint };
+}
+
+/** A dot at the point, if there is one. */
+export function dotMarks(point: LatLng | undefined, label: string): MapMark[] {
+  return point ? [{ key: 'dot', lat: point.lat, lng: point.lng, label, look: { kind: 'dot' } }] : [];
 }

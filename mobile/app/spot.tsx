@@ -1,0 +1,1 @@
+export { SpotSheet as default } from '@/components/map/SpotSheet';

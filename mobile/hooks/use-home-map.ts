@@ -1,0 +1,66 @@
+import { usePathname } from 'expo-router';
+import { useEffect, useEffectEvent, useState } from 'react';
+import { NATIONAL_VIEW, USUAL_DAYS, ZOOM } from '@/constants/map';
+import { useParts } from '@/context/PartsContext';
+import { lastViewpoint } from '@/storage/map-memory';
+import type { MapFrame, Viewpoint } from '@/types/map';
+import { addressOfIncident } from '@/utils/show-on-map';
+import { centreOf } from '@/utils/view-address';
+import { sameViewpoint, viewpointAt, viewpointFitting } from '@/utils/viewpoint';
+import { useOneIncident } from './use-incidents';
+import { useViewAddress } from './use-view-address';
+
+const MARGIN = 16;
+
+export interface MapChoices {
+  /** Undefined for all dates. */
+  days: number | undefined;
+  categories: string[];
+  withPosts: boolean;
+}
+
+function useLastViewed(addressed: Viewpoint | undefined): Viewpoint | undefined {
+  const { keyValues } = useParts();
+  const [last, setLast] = useState(() => addressed ?? lastViewpoint.read(keyValues));
+  if (addressed && !(last && sameViewpoint(addressed, last))) setLast(addressed);
+  useEffect(() => {
+    if (last) lastViewpoint.write(keyValues, last);
+  }, [last, keyValues]);
+  return last;
+}
+
+/** Where the Map looks and what it shows: what its address says, else the last viewed area, else the nation. */
+export function useHomeMap(frame: MapFrame) {
+  const [address, change] = useViewAddress();
+  const { zoom = ZOOM.neighbourhood, days = USUAL_DAYS, categories = [], posts } = address;
+  const centre = centreOf(address);
+  const viewed = useLastViewed(centre && viewpointAt(centre, zoom));
+
+  // A link or an alert that starts the app on an incident gets its surroundings beneath it.
+  const [firstPath] = useState(usePathname());
+  const { incident: linked } = useOneIncident(/^\/incident\/(.+)$/.exec(firstPath)?.[1]);
+  const goToLinked = useEffectEvent(() => {
+    if (linked && !centre) change(addressOfIncident(linked));
+  });
+  const linkedId = linked?.id;
+  useEffect(() => goToLinked(), [linkedId]);
+
+  const choices: MapChoices = {
+    days: days === 'all' ? undefined : days,
+    categories,
+    withPosts: posts !== 'off',
+  };
+  return {
+    viewpoint: viewed ?? viewpointFitting(NATIONAL_VIEW, frame, MARGIN),
+    onMove: (viewpoint: Viewpoint) => change(viewpoint),
+    choices,
+    choose(chosen: Partial<MapChoices>) {
+      const next = { ...choices, ...chosen };
+      change({
+        days: next.days ?? 'all',
+        categories: next.categories,
+        posts: next.withPosts ? undefined : 'off',
+      });
+    },
+  };
+}
