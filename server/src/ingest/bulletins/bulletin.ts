@@ -36,7 +36,8 @@ export function recordOf(bulletin: Bulletin, gazetteer: Gazetteer): IncidentReco
   const { sourceName, key, publishedAt, url, point } = bulletin;
   const { place, ...reading } = readText(bulletin, gazetteer);
   const category = bulletin.category ?? reading.category;
-  if (!category) return null;
+  // A department of the headquarters writes to the whole prefecture, and what it does not place is no local incident.
+  if (!category || (bulletin.served?.length === 0 && !place.address)) return null;
   return {
     ...reading,
     title: category === reading.category ? reading.title : '',

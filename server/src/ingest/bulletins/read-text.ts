@@ -71,7 +71,8 @@ export function readText(report: ReportText, gazetteer: Gazetteer): TextReading 
   const hours = `${where}\n${list}`.split('\n').filter((line) => line !== dated && mentionsTime(line));
   const timed = hours.length === 1 ? `${dated}\n${hours.join('')}` : dated;
   const stated = readTime(timed, publishedAt);
-  const scene = [AREA_BANNER.exec(body)?.[1], lead.text, where, list, when].filter(Boolean).join('\n');
+  const placed = [AREA_BANNER.exec(body)?.[1], lead.text, where, list.replace(lead.text, ''), when];
+  const scene = placed.filter(Boolean).join('\n');
   const evidence = {
     event: `${told}\n${where}`,
     story: withoutDenials(`${told}\n${story}`),

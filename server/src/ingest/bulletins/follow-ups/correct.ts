@@ -6,7 +6,7 @@ import type { IncidentRecord } from '../../reader';
 import { readText } from '../read-text';
 import { plainTopicOf } from '../text/category';
 import { HAPPENED } from '../text/notices';
-import { namedAddresses, placeAt, type Whereabouts } from '../text/place';
+import { namedAddresses, placeAt } from '../text/place';
 import { sentencesOf, withoutSpeech } from '../text/sentences';
 import { momentOf, readTime, startOfDay } from '../text/time';
 import type { FollowUp } from './read-follow-up';
@@ -46,17 +46,18 @@ function correctedTime(record: IncidentRecord, truth: string, publishedAt: Date)
 function correctedPlace(
   record: IncidentRecord,
   truth: string,
-  served: string[],
+  { note, served }: FollowUp,
   gazetteer: Gazetteer,
 ): Amendment {
   const { address = '', listed = [address] } = record.place;
   const municipalityCode = gazetteer.locate(address, record.place)?.municipalityCode ?? undefined;
-  const scopes: Whereabouts[] = [{ municipalityCode }, { served }];
-  const named = scopes
-    .map((scope) => namedAddresses([truth.replaceAll('\n', '、')], scope, gazetteer))
+  const named = [{ municipalityCode }, { served }]
+    .map((scope) => namedAddresses([truth], scope, gazetteer))
     .find((addresses) => addresses.length > 0);
   // Naming the municipality in passing does not take back the town.
-  if (!named || named.join() === gazetteer.municipality(municipalityCode ?? '')?.name) return {};
+  const inPassing =
+    !/場所|地区/.test(note) && named?.join() === gazetteer.municipality(municipalityCode ?? '')?.name;
+  if (!named || inPassing) return {};
   return { place: placeAt(ADDS_PLACES.test(truth) ? [...new Set([...listed, ...named])] : named) };
 }
 
@@ -115,7 +116,7 @@ export function correct(
     ...record,
     ...retold(record, truth, sentAt, gazetteer),
     ...correctedTime(record, opening, sentAt),
-    ...correctedPlace(record, opening, followUp.served ?? [], gazetteer),
+    ...correctedPlace(record, opening, followUp, gazetteer),
     avatarSpec: correctedLooks(
       record,
       /特徴|服装/.test(followUp.note) && !/特徴/.test(truth) ? `特徴:${truth}` : truth,

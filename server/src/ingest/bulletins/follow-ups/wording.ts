@@ -82,5 +82,5 @@ export const END_OF_MISTAKE = anyOf(
   /[【(]正[】)]|(?:^|[ 、])正:/,
   /(?<=(?:丁目|番地?|頃|ころ|ごろ|[分時日色町)]|路上|付近)」?)(?:を|から|は)(?=[^。]{1,60}(?:[にと]訂正|の誤り))/,
 );
-export const MISTAKE_LINE = /^(?:[【(]誤[】)]|誤:)/;
+export const MISTAKE_LINE = /^(?:[【(]誤[】)]|誤:)|無関係/;
 export const ADDS_PLACES = /のほか|の他|新たに|に加え/;

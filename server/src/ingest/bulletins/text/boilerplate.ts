@@ -49,5 +49,7 @@ export const ADVICE = anyOf(
   /^[■●◆]? ?(?:(?:犯人は)?(?:この|その)(?:後|あと)|そして|または|偽の警察手帳|メールに記載)(?!.{0,200}(?:た|もの|ています)。?$)/,
 );
 
+export const RESUMES_ACCOUNT = /特徴は|^(?:犯人|不審者|男|女)は、?(?:年齢|身長|\d)|地区は/;
+
 /** Advice that hangs on the end of the account's own sentence. */
 export const TRAILING_ADVICE = /(?<=ました|います|あります)(?:ので|から|ため)、?[^「」]{0,200}$/;

@@ -96,7 +96,7 @@ export const CATEGORY_RULES: CategoryRule[] = [
     /(?:家|宅|建物|表札)(?:等|など|の外観)?(?:を|の写真)[^。\n]{0,12}撮|軒[^。\n]{0,6}撮/,
   ),
   rule('covert_filming', '盗撮・無断撮影', ACTS.filming, PERSONAL),
-  rule('peeping', 'のぞき', /(?<!顔を)(?:のぞ|覗)(?:[きくいこ]|かれ)/),
+  rule('peeping', 'のぞき', /(?<!顔を)(?:のぞ|覗)(?:[きくいこ]|かれ)|(?:浴室|風呂場)の?窓を開け/),
   rule(
     'child_harm',
     '児童虐待',
@@ -126,7 +126,7 @@ export const CATEGORY_RULES: CategoryRule[] = [
   rule(
     'trespass',
     '住居侵入',
-    /侵入|(?:敷地|住宅|庭|室|マンション|ベランダ)内?に[^。\n]{0,10}(?:立ち入|入り込|無断で入)|押し入/,
+    /侵入|(?:敷地|住宅|庭|室|マンション|ベランダ)内?に[^。\n]{0,10}(?:立ち入|入り込|入られ|無断で入)|押し入/,
   ),
   rule(
     'property_damage',

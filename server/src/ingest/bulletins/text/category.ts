@@ -1,6 +1,7 @@
 import { CATEGORY_RULES, VAGUE_RULES, type CategoryRule } from './category-rules';
+import { isGeneralRemark } from './notices';
 import { withoutDenials } from './sentences';
-import type { Victim } from './victims';
+import { readVictim, type Victim } from './victims';
 
 export interface Topic {
   rule: CategoryRule;
@@ -9,6 +10,7 @@ export interface Topic {
 
 const IMPOSTOR =
   /(?:^|[、)]|内に|において)([^、。〓()\n■\d]{1,18}?)(?:等|など)?を(?:かた|騙[るりっ]|語|名乗|装)/m;
+const BEFORE_IMPOSTOR = /^.*(?:内[にで][はて]?|において|[区市町村宅話]に|[話ル]で|に対し)/;
 
 function firstMatch(rules: CategoryRule[], text: string): Topic | null {
   for (const rule of text ? rules : []) {
@@ -27,11 +29,17 @@ export function plainTopicOf(text: string): Topic | null {
 export function topicOf(event: string, subject = '', details = ''): Topic | null {
   const plain = plainTopicOf(event) ?? plainTopicOf(subject);
   if (plain) return plain;
-  const [vague, detailed] = [firstMatch(VAGUE_RULES, `${event}\n${subject}`), plainTopicOf(details)];
-  // A digest of sightings mentions all sorts of things, and stays a report of suspicious people.
-  const isDigest = vague?.rule.category === 'suspicious_person' && /情報/.test(event);
-  const sharpens = !isDigest || detailed?.rule.personal || detailed?.rule.category === 'suspicious_person';
-  return (sharpens ? detailed : null) ?? vague ?? firstMatch(VAGUE_RULES, details);
+  const vague = firstMatch(VAGUE_RULES, `${event}\n${subject}`);
+  const particulars = details
+    .split('\n')
+    .filter((told) => !isGeneralRemark(told))
+    .join('\n');
+  const detailed = plainTopicOf(particulars);
+  // A digest of sightings mentions all sorts of things. Unless somebody was harmed, it stays one of suspicious people.
+  const isDigest =
+    vague?.rule.category === 'suspicious_person' && /情報/.test(event) && !readVictim(particulars).noun;
+  const sharpens = !isDigest || detailed?.rule.category === 'suspicious_person';
+  return (sharpens ? detailed : null) ?? vague ?? firstMatch(VAGUE_RULES, particulars);
 }
 
 export function categoryFor({ rule }: Topic, victim: Victim): string {
@@ -42,11 +50,6 @@ export function categoryFor({ rule }: Topic, victim: Victim): string {
 export function titleFor({ rule, words }: Topic, victim: Victim, event: string): string {
   const title = rule.title ?? words;
   if (rule.personal && victim.noun) return `${victim.noun}への${title}`;
-  const impostor =
-    rule.category === 'fraud' &&
-    IMPOSTOR.exec(event)?.[1]?.replace(
-      /^.*(?:内[にで][はて]?|において|[区市町村宅]に|話に|[ルで]で|に対し)/,
-      '',
-    );
+  const impostor = rule.category === 'fraud' && IMPOSTOR.exec(event)?.[1]?.replace(BEFORE_IMPOSTOR, '');
   return impostor ? `${impostor.trim()}をかたる${title}` : title;
 }

@@ -21,7 +21,7 @@ const LABELLED = new RegExp(
 /** Forms pad a short label to the width of the others: 日 時, 場 所. */
 const PADDED_LABEL = /^(.{0,4}?[日場種状内概特]) (?=[時所別況容要徴])/;
 const LABEL_WITHIN_LINE = new RegExp(
-  `(?<=[^\\n■□◆◇●○〇▼▽◎・*])(?=【(?:${Object.values(LABELS).join('|')})】)|(?<=[^\\n]{4})[ /](?=(?:${LABELS.kind}|${LABELS.time}|${LABELS.place}|${LABELS.story}|特徴):)`,
+  `(?<=[^\\n■□◆◇●○〇▼▽◎・*])(?=【(?:${Object.values(LABELS).join('|')})】)|(?<=[^\\n]{4})(?:[ /、]|(?<=。))(?=(?:${LABELS.kind}|${LABELS.time}|${LABELS.place}|${LABELS.story}|特徴):)`,
   'g',
 );
 
@@ -36,4 +36,21 @@ export function fieldOf(line: string): { name: FieldName; value: string } | null
 /** Feeds often flatten a form into one line. */
 export function fieldsOnOwnLines(text: string): string {
   return /[【:]/.test(text) ? text.replace(LABEL_WITHIN_LINE, '\n') : text;
+}
+
+const NEW_SECTION = /^[■□◆●★☆【]/;
+const ONE_LINE_FIELDS = new Set<FieldName | null>(['kind', 'time', 'victim']);
+
+/** Each line with the field that it stands in. A field runs from its label to a blank line or the next section. */
+export function inFields(lines: string[]): { line: string; field: FieldName | null; opens: boolean }[] {
+  let field: FieldName | null = null;
+  let filled = false;
+  return lines.map((line) => {
+    const opened = fieldOf(line);
+    const isOver = line === '' || ONE_LINE_FIELDS.has(field) || (field === 'place' && line.endsWith('。'));
+    if (opened) [field, filled] = [opened.name, false];
+    else if (NEW_SECTION.test(line) || (filled && isOver)) field = null;
+    filled ||= (opened?.value ?? line) !== '';
+    return { line, field, opens: opened !== null };
+  });
 }

@@ -8,7 +8,7 @@ export const HAPPENED = anyOf(
   /(?:[らさかまがわ]れ|てき|(?<!で)し|っ)た(?:もの(?:です)?)?。?$/,
   /(?:発生|多発|出没|徘徊|入電|逃走|出動|流行|訪問|停電|断水)(?:して(?:い|おり)ます|中)|(?:発生|出没|出動|目撃)。?$/,
   /(?:入っ|[か掛架]かっ|[てが][き来]|届い|うろつい|相次い|寄せられ|出)[てで](?:い|おり)ます/,
-  /(?:確認|目撃|発表|発令)されて(?:い|おり)ます/,
+  /(?:確認|目撃|発表|発令|送信)されて(?:い|おり)ます|[か掛架]かってきており/,
   /(?:不明|通行止め)[にと]なって(?:い|おり)ます|(?:わ|分)からなくなって|[捜探]しています|(?:状況|情報)があります/,
 );
 
@@ -33,7 +33,7 @@ const CAMPAIGN = anyOf(
 );
 
 /** How a sentence bears on whether its bulletin reports an incident. */
-export type Bearing = 'event' | 'trend' | 'explanation' | 'notice' | 'none';
+type Bearing = 'event' | 'trend' | 'explanation' | 'notice' | 'none';
 
 export function isCampaign(text: string): boolean {
   return CAMPAIGN.test(text);
@@ -52,4 +52,8 @@ export function bearingOf(told: string): Bearing {
     return happened && (dated || (!isTrend && /[区市町村]/.test(told))) ? 'event' : 'trend';
   }
   return happened || atAnHour ? 'event' : 'none';
+}
+
+export function isGeneralRemark(told: string): boolean {
+  return !['event', 'none'].includes(bearingOf(told));
 }
