@@ -1,6 +1,7 @@
 /** @jsxRuntime automatic */
 /** @jsxImportSource preact */
-import { categoryGlyph, DRAWN_ANIMALS } from '@machiakari/core/art/category-glyphs';
+import { DRAWN_ANIMALS } from '@machiakari/core/art/animal-glyphs';
+import { categoryGlyph } from '@machiakari/core/art/category-glyphs';
 import type { Drawing } from '@machiakari/core/art/drawing';
 import { drawGlyph } from '@machiakari/core/art/glyph';
 import { POST_GLYPHS } from '@machiakari/core/art/post-glyphs';

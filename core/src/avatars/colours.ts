@@ -7,7 +7,7 @@ export const FIGURE_INKS = {
   lamplight: '#F8E6BE',
   ground: '#EBD3A0',
   outline: '#29241E',
-  /** The figure's own pale material, for whatever the report leaves out. */
+  /** The figure's own pale material, for what is worn in a colour that the report leaves out. */
   unsaid: '#E6E1F0',
   faint: '#7C76A3',
   /** Nobody's real skin, and the same for everyone. */
@@ -38,7 +38,7 @@ function tile(name: string, size: number, ground: string, ...motifs: [fill: stri
 
 /** Pencil hatching, for an item whose colour the report leaves out. */
 export const UNSTATED: Paint = {
-  fill: tile('unstated', 4, FIGURE_INKS.unsaid, ['#B3ADD6', 'M0 3L3 0H4L0 4ZM3 4L4 3V4Z']),
+  fill: tile('unstated', 6, FIGURE_INKS.unsaid, ['#A9A2D0', 'M0 4.6L4.6 0H6L0 6ZM4.6 6L6 4.6V6Z']),
   shade: FIGURE_INKS.unsaid,
   seam: FIGURE_INKS.faint,
 };

@@ -45,7 +45,7 @@ export function AvatarCard({ incident }: { incident: Pick<Incident, 'category' |
           {spec.items.length === 0 && <Text kind="secondary">{words.undescribed}</Text>}
         </View>
       </View>
-      <View>
+      <View style={styles.notes}>
         {spec.others && (
           <Text kind="caption" tone="text" bold>
             {words.others}
@@ -59,8 +59,15 @@ export function AvatarCard({ incident }: { incident: Pick<Incident, 'category' |
 }
 
 const sheets = themed(() => ({
-  pair: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'center', gap: 12 },
+  pair: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'flex-start',
+    justifyContent: 'center',
+    gap: 12,
+  },
   list: { flexGrow: 1, flexShrink: 1, gap: 4 },
   item: { flexDirection: 'row', alignItems: 'center', gap: 8 },
   name: { flex: 1 },
+  notes: { gap: 4 },
 }));

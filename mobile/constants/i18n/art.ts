@@ -11,7 +11,7 @@ export const avatarWords = defineWords(
     illustration: 'This is an illustration of the report, not a likeness of the person.',
     undescribed: 'The report does not describe clothes or hair, so the figure is left blank.',
     notation: 'Dashed parts were not described; hatched ones have no stated colour.',
-    others: 'The report tells of more than one person. This is the first.',
+    others: 'Shows the first of several people.',
   },
 );
 

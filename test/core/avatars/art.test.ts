@@ -1,4 +1,5 @@
-import { categoryGlyph, DRAWN_ANIMALS } from '@machiakari/core/art/category-glyphs';
+import { DRAWN_ANIMALS } from '@machiakari/core/art/animal-glyphs';
+import { categoryGlyph } from '@machiakari/core/art/category-glyphs';
 import { drawGlyph } from '@machiakari/core/art/glyph';
 import { POST_GLYPHS } from '@machiakari/core/art/post-glyphs';
 import { svgText } from '@machiakari/core/art/svg-text';

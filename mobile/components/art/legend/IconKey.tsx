@@ -1,5 +1,5 @@
 import { POST_TYPES } from '@machiakari/core/api/posts';
-import { DRAWN_ANIMALS } from '@machiakari/core/art/category-glyphs';
+import { DRAWN_ANIMALS } from '@machiakari/core/art/animal-glyphs';
 import { ANIMAL_TERMS } from '@machiakari/core/attributes/scene';
 import { CATEGORY_CODES, CATEGORY_FAMILIES, categoryOf } from '@machiakari/core/categories';
 import type { PropsWithChildren } from 'react';

@@ -9,14 +9,14 @@ import { useWords } from '@/hooks/use-words';
 import type { IncidentLook } from '@/types/map';
 import { Explanation } from './Explanation';
 
-const EXAMPLE: IncidentLook = {
+const EXAMPLE = {
   kind: 'incident',
   precision: 'point',
   category: 'fraud',
   attributes: [],
   avatar: null,
   count: 1,
-};
+} satisfies IncidentLook;
 
 export function PinKey() {
   const styles = useStyles(sheets);
