@@ -62,7 +62,8 @@ export function readText(report: ReportText, gazetteer: Gazetteer): TextReading 
     .trim();
   const story = toldIn(account, null, 'story', 'kind');
   const topic = lead.isEvent || certain ? topicOf(told, title, story) : null;
-  const victim = readVictim(`${told || story}\n${/子供|子ども/.exec(withoutSpeech(title))?.[0] ?? ''}`);
+  const named = readVictim(`${told}\n${/子供|子ども/.exec(withoutSpeech(title))?.[0] ?? ''}`);
+  const victim = named.noun || !topic?.rule.personal ? named : readVictim(story);
   const category = topic && categoryFor(topic, victim);
 
   const list = placeList(account);
@@ -76,6 +77,7 @@ export function readText(report: ReportText, gazetteer: Gazetteer): TextReading 
   const evidence = {
     event: `${told}\n${where}`,
     story: withoutDenials(`${told}\n${story}`),
+    title,
     vehicle: toldIn(account, 'vehicle'),
     looks: toldIn(account, 'looks'),
   };

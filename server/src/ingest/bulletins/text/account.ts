@@ -1,6 +1,7 @@
 import {
   ADVICE,
   ADVICE_HEADING,
+  ADVICE_LIST,
   FILLER,
   GREETING,
   LINKS_AND_NUMBERS,
@@ -34,7 +35,10 @@ const WRAPPED = /(?<=[、をがにでとのやてし]|から|より)(?<!ため�
 const QUOTATION = /「[^「」■・]{0,300}」/g;
 
 function linesBeforeSignature(text: string): string[] {
-  const unwrapped = text.replace(QUOTATION, (words) => words.replaceAll('\n', '')).replace(WRAPPED, '');
+  const unwrapped = text
+    .replace(QUOTATION, (words) => words.replaceAll('\n', ''))
+    .replace(ADVICE_LIST, '')
+    .replace(WRAPPED, '');
   const lines: string[] = [];
   let begun = false;
   for (const line of fieldsOnOwnLines(unwrapped).split('\n')) {

@@ -56,6 +56,7 @@ export interface Evidence {
   event: string;
   /** Those, and the rest of the story. */
   story: string;
+  title: string;
   /** What stands under a heading for the suspect's vehicle. */
   vehicle: string;
   /** The description of the suspect. */
@@ -63,11 +64,14 @@ export interface Evidence {
 }
 
 /** Setting, act, vehicle and animal. Each is looked for only where it can be what the category is about. */
-export function readAttributes(category: string, { event, story, vehicle, looks }: Evidence): Attribute[] {
+export function readAttributes(
+  category: string,
+  { event, story, title, vehicle, looks }: Evidence,
+): Attribute[] {
   if (category === 'fraud') return found(ACTS, event).filter(isFraudAct);
 
   const settings = found(SETTINGS, event);
-  if (category === 'animal_sighting') return [...settings, ...found(ANIMALS, story)];
+  if (category === 'animal_sighting') return [...settings, ...found(ANIMALS, `${story}\n${title}`)];
   if (category === 'traffic') return [...settings, ...found(VEHICLES, event)];
   if (category === 'theft') return [...settings, ...found(THEFTS, event)];
   const { family } = categoryOf(category);

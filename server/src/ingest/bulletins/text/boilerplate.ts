@@ -49,6 +49,9 @@ export const ADVICE = anyOf(
   /^[■●◆]? ?(?:(?:犯人は)?(?:この|その)(?:後|あと)|そして|または|偽の警察手帳|メールに記載)(?!.{0,200}(?:た|もの|ています)。?$)/,
 );
 
+/** Items that turn out to be advice only in the line that follows them. */
+export const ADVICE_LIST = /(?:^[●○〇].{1,60}\n){1,8}(?=(?:等|など).{0,40}(?:ください|お願い|ましょう))/gm;
+
 export const RESUMES_ACCOUNT = /特徴は|^(?:犯人|不審者|男|女)は、?(?:年齢|身長|\d)|地区は/;
 
 /** Advice that hangs on the end of the account's own sentence. */

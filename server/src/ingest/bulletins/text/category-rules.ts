@@ -111,6 +111,7 @@ export const CATEGORY_RULES: CategoryRule[] = [
     VIOLENCE,
   ),
 
+  rule('snatch_theft', 'ひったくり', /(?:バッグ|かばん|カバン|鞄|財布)(?:等|など)?を奪/),
   rule('trespass', '空き巣・侵入盗', /空き?巣|忍び?込み|居空き|侵入(?:窃)?盗/),
   rule(
     'theft',

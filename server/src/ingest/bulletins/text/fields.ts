@@ -1,3 +1,5 @@
+import { mentionsTime } from './time';
+
 const LABELS = {
   kind: '(?:事案|事件|災害|犯罪|情報)?(?:種別|種類|区分)|罪種|手口|件名|事案名|態様|獣種',
   time: '(?:発生|目撃|出没|認知|覚知|出動|不明)?(?:年月日時?|日時|時間帯?|時刻)|(?:発生|目撃|出没)日|いつ',
@@ -47,7 +49,8 @@ export function inFields(lines: string[]): { line: string; field: FieldName | nu
   let filled = false;
   return lines.map((line) => {
     const opened = fieldOf(line);
-    const isOver = line === '' || ONE_LINE_FIELDS.has(field) || (field === 'place' && line.endsWith('。'));
+    const isProse = line.endsWith('。') && (field === 'place' || (field === 'looks' && mentionsTime(line)));
+    const isOver = line === '' || ONE_LINE_FIELDS.has(field) || isProse;
     if (opened) [field, filled] = [opened.name, false];
     else if (NEW_SECTION.test(line) || (filled && isOver)) field = null;
     filled ||= (opened?.value ?? line) !== '';

@@ -12,7 +12,7 @@ export interface Lead {
   inTitle?: boolean;
 }
 
-const NAMES_SPOT = /丁目|(?<!管轄|各)地区|付近|(?<!敷)地内|地先/;
+const NAMES_SPOT = /丁目|(?<!管轄|各)地区|付近|(?<!敷)地内|地先|[区市][^、。内]{1,8}町(?:で|におい)/;
 const NAMES_AREA = /管内|[区市町村]内|[区市町村](?!役[所場]|職員)[^、。〓]{0,12}[でに]/;
 const PAST = /(?:ました|た(?:もの(?:です)?)?)[。!]*$/;
 const DAILY_COUNT = /内では、.{0,40}\d件/;
@@ -35,13 +35,15 @@ function runningSentences(account: Account): string[] {
   });
 }
 
+/** A run of offences in named towns, or of calls to a municipality. Crossings where drivers are often caught are neither. */
+function isLocalWarning(told: string): boolean {
+  const isLocal = NAMES_SPOT.test(told) || (NAMES_AREA.test(told) && /(?:電話|アポ電)が多発/.test(told));
+  return isLocal && told.includes('ています') && !/違反|事故/.test(told) && topicOf(told) !== null;
+}
+
 function tellsOfOneEvent(told: string, title: string): boolean {
   const bearing = bearingOf(told);
-  // A run of offences in named towns is a warning for them. Crossings where drivers are often caught are not.
-  if (bearing === 'trend')
-    return (
-      NAMES_SPOT.test(told) && /ています/.test(told) && !/違反|事故/.test(told) && topicOf(told) !== null
-    );
+  if (bearing === 'trend') return isLocalWarning(told);
   if (bearing !== 'event' || (DAILY_COUNT.test(told) && !NAMES_SPOT.test(told))) return false;
   if (mentionsTime(told)) return topicOf(told, title) !== null;
   return (

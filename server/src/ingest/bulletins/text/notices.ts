@@ -32,6 +32,8 @@ const CAMPAIGN = anyOf(
   /(?:実施|強化)(?:し|され|いたし|致し)(?:ます|ています)/,
 );
 
+const HARM_DONE = /(?:負傷し|死亡し|けがをし|が発生し)ました。?$/;
+
 /** How a sentence bears on whether its bulletin reports an incident. */
 type Bearing = 'event' | 'trend' | 'explanation' | 'notice' | 'none';
 
@@ -44,7 +46,7 @@ export function bearingOf(told: string): Bearing {
   const atAnHour = /\d[分時]?半?(?:ころ|頃|ごろ)/.test(told);
   // An accident on the way to a festival, at a stated hour, is an event whatever other words it holds.
   if (happened && atAnHour) return 'event';
-  if (TALLY.test(told) || CAMPAIGN.test(told)) return 'notice';
+  if (TALLY.test(told) || (CAMPAIGN.test(told) && !HARM_DONE.test(told))) return 'notice';
   if (EXPLANATION.test(told)) return 'explanation';
   const isTrend = TREND.test(told);
   if (isTrend || ELSEWHERE.test(told)) {

@@ -1,6 +1,7 @@
 import type { Place } from '@machiakari/core/api/places';
 import type { Gazetteer, Within } from '../../../places/gazetteer';
 import type { StatedPlace } from '../../reader';
+import { municipalitiesServedBy } from '../tokyo-stations';
 
 /** What the sender of a text tells of where it happened. */
 export interface Whereabouts extends Within {
@@ -16,6 +17,8 @@ const TOWN_LIKE = /^(?![内全のでにはをとやがへ])(?:(?![のでに])[�
 /** In 大和田町浅川河川敷 nothing but the landmark shows where the town's name ends. */
 const TOWN_BEFORE_LANDMARK =
   /^[^、。内の]{1,8}?(?:町(?=[^、。]{0,8}(?:河川敷|橋|公園|交差点|通り|街道|駅|学校|団地))|(?=先))/;
+
+const PRECINCT = /((?:[一-龥々ヶ]|(?<=[丸竹光])[のが]){1,6}?)(?:警察)?署の?管内/;
 
 interface Mention {
   place: Place;
@@ -72,10 +75,24 @@ export function namedAddresses(passages: string[], whereabouts: Whereabouts, gaz
   return addressesOf(municipalities, gazetteer);
 }
 
+/** What 川口警察署管内 can be known to hold: in Tokyo the station's area, elsewhere the city that it is named after. */
+function precinctIn(text: string, prefecture: string, gazetteer: Gazetteer): string[] {
+  const station = PRECINCT.exec(text)?.[1];
+  if (!station) return [];
+  if (prefecture === '東京都') return municipalitiesServedBy(`${station}警察署`);
+  const code = gazetteer.locate(
+    `${prefecture}${station.replace(/(?:[東西南北]|中央)$/, '')}市`,
+  )?.municipalityCode;
+  return code ? [code] : [];
+}
+
 /** A text that names no place is about all that its sender serves. */
 export function readPlace(passages: string[], whereabouts: Whereabouts, gazetteer: Gazetteer): StatedPlace {
-  const { served = [], prefecture, municipalityCode } = whereabouts;
-  const named = namedAddresses(passages, whereabouts, gazetteer);
+  const { prefecture, municipalityCode } = whereabouts;
+  let { served = [] } = whereabouts;
+  if (served.length === 0 && prefecture && !municipalityCode)
+    served = precinctIn(passages.join('\n'), prefecture, gazetteer);
+  const named = namedAddresses(passages, { ...whereabouts, served }, gazetteer);
   const addresses =
     named.length > 0 ? named : served.flatMap((code) => gazetteer.municipality(code)?.name ?? []);
   return addresses.length > 0 ? placeAt(addresses) : { prefecture, municipalityCode };
