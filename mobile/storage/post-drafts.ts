@@ -3,14 +3,14 @@ import type { PostDraft } from '@/types/posts';
 import { databaseOf } from './database';
 
 /** The slot of the post being written. The draft of an edit has its post's id for a slot. */
-export const NEW_POST_SLOT = 'new';
+const NEW_POST_SLOT = 'new';
 
-export function emptySlot(db: SqlDatabase, memberId: string, slot: string): Promise<unknown> {
+export function emptySlot(db: SqlDatabase, memberId: string, slot = NEW_POST_SLOT): Promise<unknown> {
   return db.runAsync('delete from draft_fields where member_id = ? and slot = ?', [memberId, slot]);
 }
 
 /** One draft of one member. Each field has a row of its own, so that typing does not write the photo again. */
-export function storedDraft(parts: MemberParts, memberId: string, slot: string) {
+export function storedDraft(parts: MemberParts, memberId: string, slot = NEW_POST_SLOT) {
   const transact = databaseOf(parts);
   return {
     /** Only the fields that were touched. */

@@ -1,11 +1,8 @@
 import type { PostContent } from '@machiakari/core/api/posts';
 import type { MemberParts } from '@/types/app-parts';
-import type { QueuedPost } from '@/types/posts';
+import type { QueuedPost, Setback } from '@/types/posts';
 import { databaseOf } from './database';
 import { emptySlot } from './post-drafts';
-
-/** Where a post stands after an attempt that did not get it through. */
-export type Setback = Pick<QueuedPost, 'state' | 'attempts' | 'dueAt' | 'failure'>;
 
 const AFRESH = 'attempts = 0, due_at = 0, failure = null';
 
@@ -23,10 +20,10 @@ export function postQueue(parts: MemberParts, memberId: string) {
         ),
       ),
 
-    /** Turns the draft in `slot` into a queued post, or into the next revision of one. */
+    /** Turns a draft into a queued post, or the draft of an edit into that post's next revision. */
     submit: (
-      slot: string,
       { id, type, note, lat, lng, jpeg }: PostContent & Pick<QueuedPost, 'id' | 'jpeg'>,
+      isEdit: boolean,
     ) =>
       transact(async (db) => {
         // An edit can outlast the upload of its post, and then enters the queue anew, as a revision.
@@ -35,9 +32,9 @@ export function postQueue(parts: MemberParts, memberId: string) {
            values (?, ?, ?, ?, ?, ?, ?, ?, ?)
            on conflict (id) do update set type = excluded.type, note = excluded.note, lat = excluded.lat,
              lng = excluded.lng, jpeg = excluded.jpeg, revision = revision + 1, state = 'waiting', ${AFRESH}`,
-          [id, memberId, type, note, lat, lng, jpeg, slot === id ? 1 : 0, Date.now()],
+          [id, memberId, type, note, lat, lng, jpeg, isEdit ? 1 : 0, Date.now()],
         );
-        await emptySlot(db, memberId, slot);
+        await emptySlot(db, memberId, isEdit ? id : undefined);
       }),
 
     retry: (id: string) =>

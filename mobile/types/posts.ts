@@ -1,4 +1,4 @@
-import type { PostContent, PostType } from '@machiakari/core/api/posts';
+import type { Post, PostContent, PostType } from '@machiakari/core/api/posts';
 import type { LatLng } from '@machiakari/core/geo';
 import type { Jpeg } from './photos';
 
@@ -28,4 +28,17 @@ export interface QueuedPost extends PostContent {
   /** Counts the author's changes since it was queued. */
   revision: number;
   queuedAt: number;
+}
+
+/** Where a post stands after an attempt that did not get it through. */
+export type Setback = Pick<QueuedPost, 'state' | 'attempts' | 'dueAt' | 'failure'>;
+
+/** A post of the member's own, wherever it is. */
+export type OwnPost = Post | QueuedPost;
+
+/** What every dialog takes that asks before something is done to a post. */
+export interface PostQuestionProps<Subject = Post> {
+  post: Subject;
+  onClose: () => void;
+  onDone: () => void;
 }

@@ -3,6 +3,7 @@ import { instantSchema, optionalParam, pageQuerySchema } from './common';
 import { OBJECTIONS, POST_TYPES, postSchema, writingSchema } from './posts';
 
 export const DECISION_REASON_LENGTH = 200;
+export const reasonSchema = writingSchema(DECISION_REASON_LENGTH);
 
 export const flaggedPostSchema = postSchema.extend({
   reasons: z.partialRecord(z.enum(OBJECTIONS), z.number()).describe('How many flags give each reason'),
@@ -20,7 +21,7 @@ export const queueSizeSchema = z.object({ waiting: z.number() });
 export type QueueSize = z.infer<typeof queueSizeSchema>;
 
 export const groundsSchema = z.object({
-  reason: writingSchema(DECISION_REASON_LENGTH).nullish().describe('Shown to the author'),
+  reason: reasonSchema.nullish().describe('Shown to the author'),
 });
 export const restoreGroundsSchema = groundsSchema.extend({
   updatedAt: instantSchema
