@@ -11,11 +11,12 @@ import {
 import { z } from 'zod';
 import { mailCode, redeemCode } from '../auth/codes';
 import { memberOf } from '../auth/guard';
-import type { Routes } from '../http/api';
+import type { Api, Routes } from '../http/api';
 import { languageOf } from '../http/language';
 import { registerDevice } from './devices';
 import { noteRead } from './inbox';
 import { proveAddress } from './mail/address';
+import { unsubscribeRoutes } from './mail/unsubscribe';
 import { pollNotifications } from './poll';
 import { changeAlertSettings, readAlertSettings } from './settings';
 
@@ -24,6 +25,8 @@ const purpose = 'alert-address';
 const NO_CONTENT = { 204: z.undefined() };
 
 export const alertRoutes: Routes = async (api, services) => {
+  await api.register(async (pages: Api) => unsubscribeRoutes(pages, services));
+
   api.get(
     '/notifications',
     {

@@ -49,7 +49,9 @@ async function mailMember(services: Services, { userId, language }: Recipient, n
   const due = await dueMatches(db, userId, now);
   const incidentIds = due.map(({ id }) => id);
   const [first, ...others] = due.flatMap((row) =>
-    row.watch_name === null ? [] : [{ incident: presentIncident(row), watchName: row.watch_name }],
+    row.watch_name === null || row.status === 'withdrawn'
+      ? []
+      : [{ incident: presentIncident(row), watchName: row.watch_name }],
   );
   const recipient = await findAddress(services, userId);
 
