@@ -1,3 +1,6 @@
+import { useInboxHead } from './use-inbox';
+
 export function useTabCounts(): { watches?: number; inbox?: number } {
-  return {};
+  const head = useInboxHead();
+  return { watches: head?.badge, inbox: head?.unread };
 }

@@ -1,0 +1,111 @@
+import { ALERT_LIMITS } from '@machiakari/core/api/notifications';
+import { defineWords } from './define';
+
+export const editorWords = defineWords(
+  {
+    startFrom: '目的から選ぶ',
+    startHint: '選ぶと、おすすめの条件が入ります。あとから自由に変えられます。',
+    starts: {
+      child: {
+        label: '子ども',
+        name: '通学路',
+        hint: '声かけや不審者、交通、動物の出没、警報などを見守ります。',
+      },
+      alone: {
+        label: '一人暮らし',
+        name: '自宅',
+        hint: '住居侵入や痴漢、ひったくりなど、自宅と帰り道の情報を見守ります。',
+      },
+      relative: {
+        label: '離れた家族',
+        name: '実家',
+        hint: '詐欺の電話も通知します。火災、災害、クマの出没なども見守ります。',
+      },
+    },
+    name: '名前',
+    nameExample: '例: 自宅、学校、実家',
+    area: '見守る範囲',
+    centre: '中心の場所',
+    centreNeeded: '場所を検索するか、地図をタップしてください。',
+    cityWide: '市区町村全域の情報',
+    cityWideHint: '気象警報などを、半径に関係なく受け取ります',
+    categories: '種別',
+    notifyMode: '通知のしかた',
+    modeHints: {
+      push: '新着のたびに通知します。続くときはまとめます',
+      badge: '通知は鳴らさず、お知らせとバッジに出します',
+      off: '見守りの一覧に、新着の件数だけを出します',
+    },
+    quieter: '通知を控えめに',
+    quiet: '通知を鳴らさない種別',
+    noneQuiet: 'なし',
+    quietHint: '通知やメールは送らず、お知らせと件数にだけ入れます。',
+    fraudIsQuiet: '詐欺の電話への注意喚起は件数がとても多いため、はじめから選んであります。',
+    email: 'メールでも受け取る',
+    emailModes: { off: '受け取らない', instant: 'すぐに', digest: '朝にまとめて' },
+    digestHint: `毎朝${ALERT_LIMITS.digestHour}時。新着がある日だけ届きます`,
+    address: 'メールの宛先',
+    addressIntro:
+      'この宛先は、すべての見守りで共通です。暗号化して保存し、メールを使う見守りがなくなると削除します。',
+    confirmAddress: '確認する',
+    saved: '見守りを保存しました',
+    deleted: '見守りを削除しました',
+    deletion: {
+      title: 'この見守りを削除しますか？',
+      body: (name: string) => `「${name}」の通知は届かなくなります。届いたお知らせは残ります。`,
+    },
+  },
+  {
+    startFrom: 'Starting points',
+    startHint: 'Pick one to fill in suitable choices. You can change any of them.',
+    starts: {
+      child: {
+        label: 'My child',
+        name: 'School',
+        hint: 'Approaches to children, suspicious people, traffic, animals and warnings.',
+      },
+      alone: {
+        label: 'Living alone',
+        name: 'Home',
+        hint: 'Break-ins, groping, snatch theft and more, at home and on the way there.',
+      },
+      relative: {
+        label: 'A relative far away',
+        name: 'Family',
+        hint: 'Fraud calls do alert, as do fires, disasters and bears.',
+      },
+    },
+    name: 'Name',
+    nameExample: 'e.g. Home, School',
+    area: 'What to watch',
+    centre: 'Centre',
+    centreNeeded: 'Search for a place, or tap the map.',
+    cityWide: 'City-wide notices',
+    cityWideHint: 'Such as weather warnings, whatever the radius',
+    categories: 'Categories',
+    notifyMode: 'Notify mode',
+    modeHints: {
+      push: 'An alert for each report; a burst is bundled',
+      badge: 'No alert: the Inbox and the app badge only',
+      off: 'Only the count on this watch',
+    },
+    quieter: 'Fewer interruptions',
+    quiet: 'Quiet categories',
+    noneQuiet: 'None',
+    quietHint: 'These reach the Inbox and the counts, with no alert or mail.',
+    fraudIsQuiet: ' Warnings of fraud calls are very frequent, so they start out quiet.',
+    email: 'E-mail delivery',
+    emailModes: { off: 'No e-mail', instant: 'At once', digest: 'Morning digest' },
+    digestHint: `At ${ALERT_LIMITS.digestHour}:00 your time, on days with news`,
+    address: 'Address for alerts',
+    addressIntro:
+      'All your watches share this address. It is stored encrypted, and erased once no watch uses it.',
+    confirmAddress: 'Confirm',
+    saved: 'Watch saved',
+    deleted: 'Watch deleted',
+    deletion: {
+      title: 'Delete this watch?',
+      body: (name) => `You will get no more alerts for "${name}". What is in your Inbox stays.`,
+    },
+  },
+);

@@ -1,0 +1,66 @@
+import { LIMITS } from '@machiakari/core/limits';
+import { counted, defineWords } from './define';
+
+export const watchWords = defineWords(
+  {
+    invitation: 'サインインして、気になる地域を見守る',
+    purpose: '気になる地域の新着を知る',
+    used: (count: number) => `${count}件を見守り中（最大${LIMITS.watches}件）`,
+    add: '見守りを追加',
+    edit: '見守りを編集',
+    empty: {
+      title: '検索条件を保存して、地域を見守りましょう',
+      body: '自宅、学校、離れて暮らす家族のまち。新しい情報が出たらお知らせします。',
+    },
+    toSearch: '検索する',
+    modes: { push: 'すぐに通知', badge: 'バッジのみ', off: 'オフ' },
+    mailing: { instant: 'メール', digest: '朝のまとめメール' },
+    statistics: 'この地域の統計',
+    unseen: '新着',
+    earlier: 'これまでの情報',
+    arrived: (count: number) => `さらに${count}件届きました。`,
+    show: '表示する',
+    noResults: 'この見守りに合う情報は、まだありません',
+    sources: 'この地域の情報源',
+    gone: 'この見守りは見つかりません',
+    toWatches: '見守りの一覧へ',
+    push: {
+      denied: '通知が許可されていないため、「すぐに通知」は「バッジのみ」と同じ動作になります。',
+      noChannel:
+        'このバージョンはプッシュ通知に対応していないため、「すぐに通知」は「バッジのみ」と同じ動作になります。',
+      undetermined: 'この端末で通知やバッジを受け取るには、許可が必要です。',
+      allow: '許可する',
+      useEmail: 'メールで受け取る',
+    },
+  },
+  {
+    invitation: 'Sign in to watch an area',
+    purpose: 'Areas you care about',
+    used: (count) => `${count} of ${counted(LIMITS.watches, 'watch', 'watches')}`,
+    add: 'New watch',
+    edit: 'Edit watch',
+    empty: {
+      title: 'Save a search to watch an area',
+      body: "Home, school, a parent's town: we tell you when something new is reported there.",
+    },
+    toSearch: 'Search',
+    modes: { push: 'Immediate push', badge: 'Badge only', off: 'Off' },
+    mailing: { instant: 'E-mail', digest: 'Morning digest' },
+    statistics: 'Statistics',
+    unseen: 'New',
+    earlier: 'Earlier',
+    arrived: (count) => `${count} more ${count === 1 ? 'has' : 'have'} arrived.`,
+    show: 'Show',
+    noResults: 'Nothing has been reported for this watch yet',
+    sources: 'Sources for this area',
+    gone: 'This watch no longer exists',
+    toWatches: 'Go to Watches',
+    push: {
+      denied: 'Notifications are turned off for this app, so push behaves like badge only.',
+      noChannel: 'This version of the app cannot receive push alerts, so push behaves like badge only.',
+      undetermined: 'This phone needs your permission to show alerts and badges.',
+      allow: 'Allow',
+      useEmail: 'Get alerts by e-mail',
+    },
+  },
+);
