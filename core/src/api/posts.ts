@@ -28,7 +28,7 @@ export const POST_LIMITS = {
   photoMegabytes: 15,
   photoMegapixels: 60,
   uploadSeconds: 300,
-  editsPerDay: 100,
+  uploadsPerDay: 200,
   flagsPerDay: 100,
   blocksPerDay: 20,
 } as const;

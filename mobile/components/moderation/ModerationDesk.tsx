@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { Prompt } from '@/components/ui/Prompt';
 import { RowList } from '@/components/ui/RowList';
 import { Screen } from '@/components/ui/Screen';
@@ -67,14 +67,22 @@ export function ModerationDesk() {
   }
   return (
     <Screen title={words.title} summary={size === undefined ? undefined : words.toReview(size)}>
-      <View style={styles.lists}>
-        <Segments
-          label={words.list}
-          options={LISTS.map((value) => ({ value, label: words.lists[value] }))}
-          value={list}
-          onChange={setList}
-        />
-      </View>
+      {/* With large text the four names are wider than a small phone. */}
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        style={styles.rail}
+        contentContainerStyle={styles.filling}
+      >
+        <View style={[styles.filling, styles.lists]}>
+          <Segments
+            label={words.list}
+            options={LISTS.map((value) => ({ value, label: words.lists[value] }))}
+            value={list}
+            onChange={setList}
+          />
+        </View>
+      </ScrollView>
       {list === 'waiting' || list === 'hidden' ? (
         <Posts key={list} name={list} onMove={setMotion} />
       ) : (
@@ -85,4 +93,8 @@ export function ModerationDesk() {
   );
 }
 
-const styles = StyleSheet.create({ lists: { ...COLUMN, paddingHorizontal: GUTTER, paddingVertical: 6 } });
+const styles = StyleSheet.create({
+  rail: { ...COLUMN, flexGrow: 0, flexShrink: 0 },
+  filling: { flexGrow: 1 },
+  lists: { paddingHorizontal: GUTTER, paddingVertical: 6 },
+});

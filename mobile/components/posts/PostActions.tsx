@@ -1,9 +1,10 @@
 import type { Post } from '@machiakari/core/api/posts';
 import { router } from 'expo-router';
-import { useState } from 'react';
+import { useState, type PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { DecisionQuestion } from '@/components/moderation/DecisionQuestion';
 import { ActionTile } from '@/components/ui/ActionTile';
+import { Button } from '@/components/ui/Button';
 import { commonWords } from '@/constants/i18n/common';
 import { moderatorWords } from '@/constants/i18n/moderators';
 import { postDetailWords } from '@/constants/i18n/post-detail';
@@ -19,8 +20,8 @@ import { OperatorDialog } from './OperatorDialog';
 
 type Asking = 'delete' | 'flag' | 'block' | 'hide' | 'operator';
 
-/** What the one who looks at a post can do with it: its author, another member, a moderator or a guest. */
-export function PostActions({ post }: { post: Post }) {
+/** Sets around a post's content what its reader can do with it: as its author, a member, a moderator or a guest. */
+export function PostActions({ post, children }: PropsWithChildren<{ post: Post }>) {
   const words = useWords(postDetailWords);
   const common = useWords(commonWords);
   const { hide } = useWords(moderatorWords).actions;
@@ -45,22 +46,29 @@ export function PostActions({ post }: { post: Post }) {
   const moderates = member?.role === 'moderator';
   const objectionable = !mine && status === 'visible';
   return (
-    <View style={styles.row}>
-      <ActionTile
-        icon="map"
-        label={words.showOnMap}
-        onPress={() => showOnMap(post, { date: post.createdAt })}
-      />
-      {mine && status !== 'hidden' && (
-        <ActionTile icon="edit" label={common.edit} onPress={() => router.push(`/compose?edit=${post.id}`)} />
-      )}
-      {mine && <ActionTile icon="delete-outline" label={common.delete} onPress={ask('delete')} />}
-      {objectionable && <ActionTile icon="outlined-flag" label={words.report} onPress={ask('flag')} />}
-      {objectionable && hasMembers && !moderates && (
-        <ActionTile icon="block" label={words.block} onPress={ask('block')} />
+    <>
+      <View style={styles.row}>
+        <ActionTile
+          icon="map"
+          label={words.showOnMap}
+          onPress={() => showOnMap(post, { date: post.createdAt })}
+        />
+        {mine && status !== 'hidden' && (
+          <ActionTile
+            icon="edit"
+            label={common.edit}
+            onPress={() => router.push(`/compose?edit=${post.id}`)}
+          />
+        )}
+        {mine && <ActionTile icon="delete-outline" label={common.delete} onPress={ask('delete')} />}
+        {objectionable && <ActionTile icon="outlined-flag" label={words.report} onPress={ask('flag')} />}
+      </View>
+      {children}
+      {objectionable && hasMembers && (
+        <Button kind="secondary" icon="block" label={words.block} onPress={ask('block')} />
       )}
       {moderates && !mine && status !== 'hidden' && (
-        <ActionTile icon="visibility-off" label={hide.label} onPress={ask('hide')} />
+        <Button kind="destructive" icon="visibility-off" label={hide.label} onPress={ask('hide')} />
       )}
 
       {asking === 'operator' && <OperatorDialog onClose={ending.onClose} />}
@@ -68,7 +76,7 @@ export function PostActions({ post }: { post: Post }) {
       {asking === 'flag' && <ObjectionQuestion post={post} {...ending} />}
       {asking === 'block' && <BlockQuestion post={post} {...ending} />}
       {asking === 'hide' && <DecisionQuestion action="hide" subject={post} {...ending} />}
-    </View>
+    </>
   );
 }
 

@@ -1,5 +1,6 @@
 import type { Post } from '@machiakari/core/api/posts';
 import { fullDay } from '@machiakari/core/dates-in-words';
+import { View } from 'react-native';
 import { FailureNotice, Notice, SavedDataNotice } from '@/components/ui/Notice';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
@@ -16,24 +17,26 @@ import { VerdictNotice } from './VerdictNotice';
 
 function PostBody({ post }: { post: Post }) {
   const words = useWords(postDetailWords);
+  const { near } = useWords(postWords);
   const language = useLanguage();
   const dates = [words.posted(fullDay(post.createdAt, language))];
   if (post.updatedAt !== post.createdAt) dates.push(words.edited(fullDay(post.updatedAt, language)));
   return (
-    <>
-      <PostActions post={post} />
+    <PostActions post={post}>
       <VerdictNotice post={post} />
       <Text selectable>{post.note}</Text>
+      <View>
+        {post.near && <Text kind="secondary">{near(post.near[language])}</Text>}
+        <Text kind="secondary">{dates.join(' · ')}</Text>
+      </View>
       {post.photoPath !== null && <FramedPhoto key={post.photoPath} photo={{ path: post.photoPath }} />}
-      <Text kind="secondary">{dates.join(' · ')}</Text>
       <Notice icon="person-outline" text={words.unverified} />
-    </>
+    </PostActions>
   );
 }
 
 export function PostSheet({ id }: { id: string }) {
   const words = useWords(postWords);
-  const language = useLanguage();
   const { offline } = useConnection();
   const { post, error, retry } = usePost(id);
   if (!post) {
@@ -46,7 +49,7 @@ export function PostSheet({ id }: { id: string }) {
   return (
     <Sheet
       title={words.types[post.type]}
-      summary={post.near ? `${words.memberPost} · ${words.near(post.near[language])}` : words.memberPost}
+      summary={words.memberPost}
       leading={<PostEmblem type={post.type} />}
     >
       {offline ? <SavedDataNotice /> : <FailureNotice error={error} onRetry={retry} />}

@@ -57,7 +57,7 @@ export const moderatorWords = defineWords(
     staffOnly: 'This screen is for moderators',
     toReview: (count) => `${counted(count, 'post')} to review`,
     list: 'List to show',
-    lists: { waiting: 'Flagged', hidden: 'Hidden', suspensions: 'Authors', log: 'Log' },
+    lists: { waiting: 'Flagged', hidden: 'Hidden', suspensions: 'Suspended', log: 'Log' },
     empty: {
       waiting: { title: 'No post is flagged', body: 'Posts that members report appear here.' },
       hidden: { title: 'No post is hidden', body: 'A hidden post can be restored from here.' },

@@ -36,7 +36,7 @@ export const postWords = defineWords(
       false: 'False information',
     },
     memberPost: "Member's post",
-    near: (place) => `near ${place}`,
+    near: (place) => `Near ${place}`,
     photo: 'Photo of the post',
     enlarge: 'Enlarge the photo',
     photoFailed: 'The photo did not load. Tap to retry',

@@ -52,7 +52,7 @@ export async function createPost(
   if (needsPhoto(type) && !upload) throw postRefusals.photoNeeded();
   const near = placeNear(await services.gazetteer(), { lat, lng });
 
-  return saveWithPhoto(services, upload, async (tx, photo) => {
+  return saveWithPhoto(services, author.id, upload, async (tx, photo) => {
     await takeTurn(tx, `post:${id.toLowerCase()}`);
     if (await hasArrived(tx, id, author)) return { id, created: false };
     await spendDaily(tx, services, 'posts', author.id);
@@ -74,12 +74,11 @@ export async function editPost(
   if (author.suspendedAt) throw postRefusals.suspended();
   const gazetteer = await services.gazetteer();
 
-  await saveWithPhoto(services, change.photo, async (tx, photo) => {
+  await saveWithPhoto(services, author.id, change.photo, async (tx, photo) => {
     const post = await lockPost(tx, id);
     if (post.user_id !== author.id) throw refusals.notFound();
     const edited = afterEdit(post, change, photo);
     if (!edited) return;
-    await spendDaily(tx, services, 'edits', author.id);
     await tx
       .updateTable('posts')
       .set({ ...edited, near: placeNear(gazetteer, edited), updated_at: services.clock() })

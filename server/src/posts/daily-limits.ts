@@ -8,7 +8,7 @@ import type { Services } from '../services';
 
 const DAILY = {
   posts: { uses: LIMITS.postsPerDay, refuse: postRefusals.postLimit },
-  edits: { uses: POST_LIMITS.editsPerDay, refuse: postRefusals.dailyLimit },
+  uploads: { uses: POST_LIMITS.uploadsPerDay, refuse: postRefusals.dailyLimit },
   flags: { uses: POST_LIMITS.flagsPerDay, refuse: postRefusals.dailyLimit },
   blocks: { uses: POST_LIMITS.blocksPerDay, refuse: postRefusals.dailyLimit },
 };

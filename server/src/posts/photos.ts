@@ -8,6 +8,7 @@ import type { Db } from '../db/connect';
 import { enqueue } from '../db/jobs';
 import { errorCode } from '../operator-error';
 import type { Services } from '../services';
+import { spendDaily } from './daily-limits';
 import { redraw } from './images';
 
 /** The trigger `release_photo` queues it by this name too. */
@@ -22,12 +23,16 @@ function postWithPhoto(db: Db, name: string) {
  * is written, so one that no post came to use goes again, even if the process dies in between.
  */
 export async function saveWithPhoto<Saved>(
-  { db, photos }: Services,
+  services: Services,
+  authorId: string,
   upload: Buffer | undefined,
   save: (tx: Db, photo: string | null) => Promise<Saved>,
 ): Promise<Saved> {
+  const { db, photos } = services;
   if (!upload) return db.transaction().execute((tx) => save(tx, null));
 
+  // Decoding is the costly part, so it counts even if the post is then refused.
+  await db.transaction().execute((tx) => spendDaily(tx, services, 'uploads', authorId));
   const jpeg = await redraw(upload);
   const name = `${randomUUID()}.jpg`;
   // The job queue keeps real time, whichever clock the server was given.
