@@ -11,12 +11,12 @@ import { theftReader } from './theft/reader';
 import { trafficReader } from './traffic/reader';
 
 export function readerFor(document: Document, options: ReadOptions): Reader | undefined {
-  // The last takes any table with a date and a place, so the particular formats come before it.
+  // From the particular to the general: bulletins may be any feed, and sightings any table with a date and a place.
   const readers = [
     theftReader,
     trafficReader,
-    ...BULLETIN_READERS,
     ...JMA_READERS,
+    ...BULLETIN_READERS,
     ownFormatReader,
     sightingsReader(options),
   ];

@@ -1,3 +1,4 @@
+import { Readable } from 'node:stream';
 import Papa from 'papaparse';
 import { OperatorError } from '../../operator-error';
 import type { Row, Table } from '../reader';
@@ -5,13 +6,7 @@ import { cutOff, FILE_LIMITS, tooLong } from './limits';
 import { findHeader, OPENING_ROWS, tableBelow, trimCells, type HeaderTest } from './table';
 import type { TextFile } from './text';
 
-interface ParsedRow extends Row {
-  /** The row's offset in the text that was parsed. */
-  start: number;
-  fault?: Papa.ParseError['code'];
-}
-
-const FOOTNOTE = /^[(（]?([※*＊#`]|注|出典|資料|備考|以上|合?計|note|source|total)/i;
+const FOOTNOTE = /^[(（]?([※*＊#`]|注|出典|資料|備考|以上|合?計|note|source|total)|行はありません/i;
 
 /** A table with commas, tabs or semicolons. Undefined if no cell has content. */
 export function openCsv(text: TextFile, isHeader?: HeaderTest): Table | undefined {
@@ -19,29 +14,26 @@ export function openCsv(text: TextFile, isHeader?: HeaderTest): Table | undefine
   const delimiters = [...(text.head.includes(', "') ? [', '] : []), ',', '\t', ';'];
   const [best] = delimiters
     .flatMap((delimiter) => {
-      const opening = parseRows(text.head, delimiter, 1).filter(({ cells }) => trimCells(cells));
+      const { data } = Papa.parse<string[]>(text.head, { delimiter, newline: '\n' });
+      const opening = data.map(lineCounter(() => true)).filter(({ cells }) => trimCells(cells));
       const found = findHeader(opening.slice(0, OPENING_ROWS), isHeader);
       return found ? [{ ...found, delimiter }] : [];
     })
-    .sort((a, b) => b.fit - a.fit);
+    .sort(
+      (a, b) =>
+        a.doubt - b.doubt || a.header.line - b.header.line || b.header.cells.length - a.header.cells.length,
+    );
   return best && tableBelow(best.header, () => readBatches(text, best.delimiter, best.header));
 }
 
-function parseRows(text: string, delimiter: string, firstLine: number): ParsedRow[] {
-  const rows: ParsedRow[] = [];
-  let line = firstLine;
-  let start = 0;
-  Papa.parse<string[]>(text, {
-    delimiter,
-    newline: '\n',
-    step({ data, errors, meta }) {
-      rows.push({ line, cells: data, start, fault: errors[0]?.code });
-      for (let at = text.indexOf('\n', start); at !== -1 && at < meta.cursor; at = text.indexOf('\n', at + 1))
-        line++;
-      start = meta.cursor;
-    },
-  });
-  return rows;
+/** Gives each row in turn the line on which it starts. Only a quoted cell can hold line breaks. */
+function lineCounter(hasQuotes: () => boolean): (cells: string[]) => Row {
+  let next = 1;
+  return (cells) => {
+    const line = next++;
+    if (hasQuotes()) for (const cell of cells) if (cell.includes('\n')) next += cell.split('\n').length - 1;
+    return { line, cells };
+  };
 }
 
 async function* readBatches(
@@ -49,45 +41,54 @@ async function* readBatches(
   delimiter: string,
   header: Row,
 ): AsyncGenerator<Row[]> {
-  // The last row of a chunk may go on in the next, so it is parsed again with that.
-  let last: ParsedRow | undefined;
-  let rest = '';
-  let ragged = false;
+  const input = Readable.from(chunks(), { highWaterMark: 1 });
+  const results: Papa.ParseResult<string[]>[] = [];
+  // The parser hears each chunk as the loop below reads it, so it never runs ahead of the reader.
+  Papa.parse<string[]>(input, {
+    delimiter,
+    newline: '\n',
+    chunk: (result) => results.push(result),
+    complete() {},
+  });
+
+  let [length, hasQuotes, ragged, lastLine] = [0, false, false, 0];
+  const numbered = lineCounter(() => hasQuotes);
   const isShort = (row: Row) => row.line > header.line && row.cells.length < header.cells.length;
 
-  for await (const chunk of chunks()) {
-    const text = rest + chunk;
-    const rows = parseRows(text, delimiter, last?.line ?? 1);
-    last = rows.pop() ?? last;
-    rest = text.slice(last?.start);
-    if (rest.length > FILE_LIMITS.rowLength) throw tooLong(name, `the row at line ${last?.line}`);
-    const filled = soundRows(rows, name);
+  for await (const chunk of input as AsyncIterable<string>) {
+    length += chunk.length;
+    hasQuotes ||= chunk.includes('"');
+    const { data, errors, meta } = results.shift()!;
+    const rows = data.map(numbered);
+    refuseStrayQuote(name, rows, errors);
+    lastLine = rows.at(-1)?.line ?? lastLine;
+    if (length - meta.cursor > FILE_LIMITS.rowLength) throw tooLong(name, `the row after line ${lastLine}`);
+    const filled = rows.filter(({ cells }) => trimCells(cells));
     ragged ||= filled.some(isShort);
     yield filled;
   }
 
-  if (!last || rest.trim() === '') return;
-  if (last.fault === 'MissingQuotes')
-    throw cutOff(name, `it ends inside the quoted cell at line ${last.line}`);
-  const [final] = soundRows([last], name);
-  if (!final) return;
-  if (isShort(final) && !ragged && !FOOTNOTE.test(final.cells[0] ?? ''))
+  // What is left is a last line that has no line end.
+  const { data = [], errors = [] } = results.shift() ?? {};
+  const [last] = data.map(numbered).filter(({ cells }) => trimCells(cells));
+  if (!last) return;
+  if (errors[0]?.code === 'MissingQuotes')
+    throw cutOff(name, `it ends inside a quote opened at line ${last.line}`);
+  refuseStrayQuote(name, [last], errors);
+  if (isShort(last) && !ragged && !FOOTNOTE.test(last.cells[0] ?? ''))
     throw cutOff(
       name,
-      `line ${final.line} stops after ${final.cells.length} of ${header.cells.length} columns`,
+      `line ${last.line} stops after ${last.cells.length} of ${header.cells.length} columns`,
     );
-  yield [final];
+  yield [last];
 }
 
 /** After a stray quote there is no telling where the next row starts, so the whole file is refused. */
-function soundRows(rows: ParsedRow[], name: string): Row[] {
-  const sound: Row[] = [];
-  for (const { line, cells, fault } of rows) {
-    if (fault)
-      throw new OperatorError(
-        `${name} has a stray quote in the row at line ${line}: double it or remove it.`,
-      );
-    if (trimCells(cells)) sound.push({ line, cells });
-  }
-  return sound;
+function refuseStrayQuote(name: string, rows: Row[], [error]: Papa.ParseError[]): void {
+  // An error past the last row is in one that the chunk's end split, and that is parsed again with the next chunk.
+  const row = rows[error?.row ?? rows.length];
+  if (row)
+    throw new OperatorError(
+      `${name} has a stray quote in the row at line ${row.line}: double it or remove it.`,
+    );
 }

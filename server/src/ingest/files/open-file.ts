@@ -72,7 +72,7 @@ export async function bytesAt({ handle }: OpenFile, position: number, length: nu
   return buffer.subarray(0, bytesRead);
 }
 
-export const CHUNK_BYTES = 64 * 1024;
+const CHUNK_BYTES = 64 * 1024;
 
 export async function* chunksOf(file: OpenFile): AsyncGenerator<Buffer> {
   for (let position = 0; position < file.size; position += CHUNK_BYTES)

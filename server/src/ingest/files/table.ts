@@ -21,14 +21,21 @@ function labelCount({ cells }: Row): number {
 
 /**
  * Finds the header below any title rows: the first row that the caller knows, else the first that looks like column
- * names. Of several ways to split a file into cells, the one with the highest `fit` is right.
+ * names. `doubt` is 0 for the former, and grows as the looks get poorer.
  */
-export function findHeader(opening: Row[], isHeader?: HeaderTest): { header: Row; fit: number } | undefined {
-  const known = opening.find(({ cells }) => isHeader?.(cells));
-  if (known) return { header: known, fit: 1 - 1 / (known.cells.length + 1) };
-  const header =
-    opening.find((row) => labelCount(row) > 2) ?? opening.find((row) => labelCount(row) > 1) ?? opening[0];
-  return header && { header, fit: -1 / (labelCount(header) + 1) };
+export function findHeader(
+  opening: Row[],
+  isHeader?: HeaderTest,
+): { header: Row; doubt: number } | undefined {
+  const candidates = [
+    opening.find(({ cells }) => isHeader?.(cells)),
+    opening.find((row) => labelCount(row) > 2),
+    opening.find((row) => labelCount(row) > 1),
+    opening[0],
+  ];
+  const doubt = candidates.findIndex(Boolean);
+  const header = candidates[doubt];
+  return header && { header, doubt };
 }
 
 /** The table below a header. `batches` starts from the top each time, so the rows can be gone through again. */

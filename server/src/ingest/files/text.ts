@@ -1,6 +1,6 @@
 import { analyse } from 'chardet';
 import iconv from 'iconv-lite';
-import { bytesAt, CHUNK_BYTES, chunksOf, type OpenFile } from './open-file';
+import { bytesAt, chunksOf, type OpenFile } from './open-file';
 
 /** A decoded file, in which every line ends in LF. */
 export interface TextFile {
@@ -12,10 +12,11 @@ export interface TextFile {
 }
 
 const JAPANESE_ENCODINGS = ['UTF-8', 'Shift_JIS', 'EUC-JP', 'UTF-16LE', 'UTF-16BE'];
+const HEAD_BYTES = 64 * 1024;
 const TAIL_BYTES = 2048;
 
 export async function decodeFile(file: OpenFile, signal?: AbortSignal): Promise<TextFile> {
-  const start = await bytesAt(file, 0, CHUNK_BYTES);
+  const start = await bytesAt(file, 0, HEAD_BYTES);
   const end = await bytesAt(file, Math.max(0, file.size - TAIL_BYTES), TAIL_BYTES);
   const encoding = analyse(start).find(({ name }) => JAPANESE_ENCODINGS.includes(name))?.name ?? 'UTF-8';
 

@@ -1,6 +1,7 @@
 import { BadRow, readEach } from '../bad-row';
 import { readText } from '../bulletins/read-text';
 import { readDescription } from '../descriptions/read-description';
+import { fingerprint } from '../fingerprint';
 import type { IncidentRecord, ReadContext, Reader } from '../reader';
 import { Columns, foldHeader, type Layout } from '../tables/columns';
 import { readFields, type OwnCells, type OwnField } from './fields';
@@ -79,8 +80,11 @@ function readRecord(
   const { id, sourceName, title, summary, publishedAt, occurred, point, address, precision, state } = given;
   const within = { prefecture: options.prefecture, municipalityCode: options.municipalityCode };
   const hasPlace = Boolean(point ?? address);
+  const certain = Boolean(given.category || options.category);
   const isComplete = given.category && title && occurred && hasPlace && given.attributes;
-  const read = isComplete ? undefined : readText({ title, body: summary, publishedAt, ...within }, gazetteer);
+  const read = isComplete
+    ? undefined
+    : readText({ title, body: summary, publishedAt, certain, ...within }, gazetteer);
 
   // A withdrawn record is never shown, so any category will do for it.
   const category =
@@ -100,7 +104,7 @@ function readRecord(
     publishedAt,
     place: { ...place, ...(precision && { precision }) },
     attributes: given.attributes ?? read?.attributes ?? [],
-    avatarSpec: readDescription(summary, `${sourceName}/${id}`),
+    avatarSpec: readDescription(summary, fingerprint([sourceName, id])),
     sourceUrl: given.sourceUrl || options.sourceUrl,
     status:
       state && state !== 'active'

@@ -37,6 +37,7 @@ const USUAL_NAMES = {
   ],
   lat: [`.*(緯度|北緯)(\\).*)?|(decimal|gps)?lat(itude)?`, '(point|座標)?y(座標)?'],
   lng: [`.*(経度|東経)(\\).*)?|(decimal|gps)?(lng|lon|long|longitude)`, '(point|座標)?x(座標)?'],
+  coordinates: ['緯度[,/、]?経度|座標|latl(ng|ong?)|coordinates'],
   title: ['件名|表題|タイトル|title|subject'],
   animal: ['獣種名?|鳥?獣[類名]|(動物|鳥獣|獣)(種|名|の種類)?|種名|species|animal(type)?'],
   kind: [`(情報|${SEEN}*)(種別|区分|種類)|${SEEN_EN}?(type|kind)`],
@@ -83,9 +84,11 @@ export function findFields(header: string[], mapping: ColumnMapping): FieldPosit
   return Object.fromEntries(found) as FieldPositions;
 }
 
+const PLACE_FIELDS: SightingField[] = ['address', 'town', 'municipality', 'coordinates'];
+
 export function hasDateAndPlace(positions: FieldPositions): boolean {
   const has = (field: SightingField) => positions[field].length > 0;
-  const hasPlace = has('address') || has('town') || has('municipality') || (has('lat') && has('lng'));
+  const hasPlace = PLACE_FIELDS.some(has) || (has('lat') && has('lng'));
   return hasPlace && (has('date') || (has('month') && has('day')));
 }
 

@@ -1,7 +1,7 @@
 import { foldTyping } from '@machiakari/core/text';
 import type { Db } from '../../db/connect';
 import type { IncidentRecord, StatedPlace } from '../reader';
-import { fingerprint } from '../store/staging';
+import { fingerprint } from '../fingerprint';
 import type { SightingRow } from './row';
 
 /** Rows of one time and place stand near each other, so what is remembered of them need not grow with the file. */
@@ -49,7 +49,7 @@ export async function identifier(tx: Db, sourceName: string, hasRealIds: boolean
   function naturalKey(at: Date, { municipalityCode, address = '', point }: StatedPlace): string {
     const spot = point ? `${point.lat.toFixed(4)},${point.lng.toFixed(4)}` : '';
     const words = foldTyping(address).replace(/地内|地区|地域|付近|大字|\s/g, '');
-    const key = `at:${fingerprint([at.getTime(), municipalityCode, words || spot].join('\t'))}`;
+    const key = `at:${fingerprint([at.getTime(), municipalityCode, words || spot])}`;
     // Publishers mend coordinates, so these only tell apart rows of one file that agree in all else.
     if (spotsByKey.size >= REMEMBERED_ROWS) spotsByKey.clear();
     const spots = spotsByKey.get(key) ?? [];

@@ -37,12 +37,8 @@ export class SightingRow {
   }
 
   point(): LatLng | undefined {
-    const isOneColumn =
-      this.positions.lat[0] === undefined || this.positions.lat[0] === this.positions.lng[0];
-    const [lat = '', lng = ''] = isOneColumn
-      ? this.one('lng').split(/[\s,、/]+/)
-      : [this.one('lat'), this.one('lng')];
-    return readPoint(lat, lng);
+    const [lat = '', lng = ''] = this.one('coordinates').split(/[\s,、/]+/);
+    return readPoint(this.one('lat'), this.one('lng')) ?? readPoint(lat, lng);
   }
 
   moment(): Moment | null {

@@ -6,6 +6,7 @@ import { withoutHouseNumbers } from '../house-numbers';
 import type { Placement } from '../place';
 import type { IncidentRecord } from '../reader';
 import { redact } from '../redact';
+import { fieldLiteral, type ColumnValue } from './row-literal';
 
 export const PLACE_COLUMNS = [
   'lat',
@@ -38,11 +39,14 @@ export const REPORT_COLUMNS = [
 ] as const;
 
 /** All that a source says of an incident, by column. A stored row is updated when any of it changes. */
-export type Content = Record<(typeof PLACE_COLUMNS | typeof REPORT_COLUMNS)[number] | 'year_start', unknown>;
+export type Content = Record<
+  (typeof PLACE_COLUMNS | typeof REPORT_COLUMNS)[number] | 'year_start',
+  ColumnValue
+>;
 
 const asIs = (text: string) => text;
 
-/** Only a withdrawal may come without a placement. What is absent is undefined, which JSON leaves out. */
+/** Only a withdrawal may come without a placement. */
 export function contentOf(record: IncidentRecord, category: Category, placement: Placement | null): Content {
   const { status, year, place } = record;
   const clean = record.coded ? asIs : redact;
@@ -50,15 +54,15 @@ export function contentOf(record: IncidentRecord, category: Category, placement:
   return {
     lat: placement?.spot.lat,
     lng: placement?.spot.lng,
-    extent: placement ? extentOf(placement) : undefined,
+    extent: placement && extentOf(placement),
     location_precision: placement?.precision,
     address: place.address ? clean(withoutHouseNumbers(place.address)) : undefined,
     prefecture: area?.prefecture,
     municipality: area?.municipality,
     municipality_code: area?.municipalityCode,
-    town: area?.town ?? undefined,
+    town: area?.town,
     place_en: area?.nameEn,
-    towns: placement?.towns,
+    towns: placement?.towns && JSON.stringify(placement.towns),
     edition: record.edition,
     status: status?.state ?? 'active',
     status_note: status?.note && clean(status.note),
@@ -67,8 +71,8 @@ export function contentOf(record: IncidentRecord, category: Category, placement:
     title: clean(record.title) || category.labelJa,
     summary: clean(record.summary),
     attributes: attributesOf(record),
-    avatar_spec: record.avatarSpec ?? undefined,
-    source_url: record.sourceUrl ?? undefined,
+    avatar_spec: record.avatarSpec && JSON.stringify(record.avatarSpec),
+    source_url: record.sourceUrl,
     occurred_at: record.occurredAt?.toISOString(),
     time_precision: record.timePrecision,
     published_at: record.publishedAt?.toISOString(),
@@ -77,8 +81,12 @@ export function contentOf(record: IncidentRecord, category: Category, placement:
 }
 
 function extentOf({ spot, towns }: Placement): string {
-  const lngs = towns?.map(({ lng }) => lng) ?? [spot.lng];
-  const lats = towns?.map(({ lat }) => lat) ?? [spot.lat];
+  if (!towns) {
+    const corner = `${fieldLiteral(spot.lng)},${fieldLiteral(spot.lat)}`;
+    return `${corner},${corner}`;
+  }
+  const lngs = towns.map(({ lng }) => lng);
+  const lats = towns.map(({ lat }) => lat);
   return `${Math.min(...lngs)},${Math.min(...lats)},${Math.max(...lngs)},${Math.max(...lats)}`;
 }
 

@@ -17,9 +17,8 @@ export async function insertNew(tx: Db, { importId, now }: Stamp): Promise<void>
     insert into incidents (source_id, added_by, changed_by, ingested_at, dated_at, ${columns})
     select sources.id, ${importId}, ${importId}, ${now}, coalesce(${STATED_DATE}, ${now}), ${columns}
     from staged join sources on sources.name = staged.source_name
-    where lat is not null and not exists (select from matched where matched.ordinal = staged.ordinal)`.execute(
-    tx,
-  );
+    where lat is not null and not exists (select from matched where matched.ordinal = staged.ordinal)
+    order by ordinal`.execute(tx);
 }
 
 /**

@@ -1,3 +1,4 @@
+import { leadingDay, leadingYear } from '@machiakari/core/day-spellings';
 import { foldTyping } from '@machiakari/core/text';
 import {
   DAY_MS,
@@ -17,20 +18,7 @@ export interface Moment {
   precision: 'minute' | 'hour' | 'day';
 }
 
-/** The year before each era's first. */
-const ERA_OFFSETS: Record<string, number> = { 令和: 2018, r: 2018, 平成: 1988, h: 1988, 昭和: 1925, s: 1925 };
-const MONTH_NAMES = ['jan', 'feb', 'mar', 'apr', 'may', 'jun', 'jul', 'aug', 'sep', 'oct', 'nov', 'dec'];
 const EARLIEST_YEAR = 1926;
-
-const YEAR = String.raw`(?:(?<era>${Object.keys(ERA_OFFSETS).join('|')})\.?\s*(?<eraYear>\d{1,2}|元)|(?<year>\d{4}))`;
-const MONTH_NAME = String.raw`(?<monthName>${MONTH_NAMES.join('|')})[a-z]*\.?`;
-const DAY_SPELLINGS = [
-  String.raw`${YEAR}\s*[-/.年−‐ー]\s*(?<month>\d{1,2})\s*[-/.月−‐ー]\s*(?<day>\d{1,2})(?!\d)\s*日?\.?`,
-  String.raw`(?<year>(?:19|20)\d\d)(?<month>\d\d)(?<day>\d\d)(?:\.0+$)?(?!\d$)`,
-  String.raw`(?:[a-z]+,\s*)?(?<day>\d{1,2})[\s-]${MONTH_NAME}[\s,-]+(?<year>\d{4})`,
-  String.raw`(?:[a-z]+,\s*)?${MONTH_NAME}\s(?<day>\d{1,2}),?\s(?<year>\d{4})`,
-].map((spelling) => new RegExp(String.raw`^${spelling}\s*(?:\(.{1,3}\)|.曜日?)?[\s,t]*(?<rest>.*)$`, 's'));
-const YEAR_ALONE = new RegExp(`^${YEAR}`);
 const ZONE =
   /(?<=:\d\d(?:\.\d+)?)\s*(?:z|utc|gmt|(?:utc|gmt)?(?<sign>[+-])(?<hours>\d\d):?(?<minutes>\d\d)?)$/;
 /** 9:00-10:00 after a date is a span. With a T or seconds, what follows the minus is a zone. */
@@ -52,29 +40,19 @@ export function readMoment(cell: string): Moment | null {
   if (UNIX_TIME.test(text))
     return { at: new Date(Number(text) * (text.length > 10 ? 1 : SECOND_MS)), precision: 'minute' };
 
-  for (const spelling of DAY_SPELLINGS) {
-    const parts = spelling.exec(text)?.groups;
-    if (!parts) continue;
-    const { monthName, rest = '' } = parts;
-    const month = monthName ? MONTH_NAMES.indexOf(monthName) + 1 : Number(parts.month);
-    const moment = atTime(calendarDay(yearOf(parts), month, Number(parts.day)), readClockTime(rest));
-    if (moment.precision === 'day' && /^\d+:/.test(rest))
-      throw new BadRow(`${quote(cell)} has no such time of day`);
-    const zone = TIME_SPAN.test(text) ? undefined : ZONE.exec(rest)?.groups;
-    return zone ? { ...moment, at: new Date(moment.at.getTime() + JST_OFFSET_MS - offsetMs(zone)) } : moment;
-  }
-  if (UNKNOWN.test(text)) return null;
-  // 01/02/2024 is not guessed at: it is January to some and February to others.
-  throw new BadRow(`${quote(cell)} is not a date: write the whole year first, as in 2026-04-01`);
+  const day = leadingDay(text);
+  if (!day && UNKNOWN.test(text)) return null;
+  if (!day) throw new BadRow(`${quote(cell)} is not a date: write the whole year first, as in 2026-04-01`);
+  const moment = atTime(calendarDay(day.year, day.month, day.day), readClockTime(day.rest));
+  if (moment.precision === 'day' && /^\d+:/.test(day.rest))
+    throw new BadRow(`${quote(cell)} has no such time of day`);
+  const zone = TIME_SPAN.test(text) ? undefined : ZONE.exec(day.rest)?.groups;
+  return zone ? { ...moment, at: new Date(moment.at.getTime() + JST_OFFSET_MS - offsetMs(zone)) } : moment;
 }
 
 /** 2026, 令和8年 or R8. NaN for anything else. */
 export function readYear(cell: string): number {
-  return yearOf(YEAR_ALONE.exec(foldTyping(cell))?.groups ?? {});
-}
-
-function yearOf({ era, eraYear, year }: Partial<Record<string, string>>): number {
-  return era ? ERA_OFFSETS[era]! + (eraYear === '元' ? 1 : Number(eraYear)) : Number(year);
+  return leadingYear(foldTyping(cell))?.year ?? NaN;
 }
 
 function offsetMs({ sign, hours = '0', minutes = '0' }: Partial<Record<string, string>>): number {
@@ -84,9 +62,8 @@ function offsetMs({ sign, hours = '0', minutes = '0' }: Partial<Record<string, s
 /** The start of a day in Japan. `Date` would roll 30 February over into March. */
 export function calendarDay(year: number, month: number, day: number): Date {
   const start = jstInstant(year, month, day);
-  const shown = jstParts(start);
-  if (year >= EARLIEST_YEAR && shown.year === year && shown.month === month && shown.day === day)
-    return start;
+  const isInRange = year >= EARLIEST_YEAR && year < 10_000 && month >= 1 && month <= 12 && day >= 1;
+  if (isInRange && (day <= 28 || jstParts(start).day === day)) return start;
   throw new BadRow(`there is no date with year ${year}, month ${month} and day ${day}`);
 }
 

@@ -3,7 +3,7 @@ import { jstParts } from '@machiakari/core/time';
 import type { Gazetteer } from '../../places/gazetteer';
 import { BadRow, readEach } from '../bad-row';
 import type { IncidentRecord, ReadContext, Reader } from '../reader';
-import { fingerprint } from '../store/staging';
+import { fingerprint } from '../fingerprint';
 import { Columns } from '../tables/columns';
 import { readDateAndTime, refuseFuture } from '../tables/dates';
 import { survey, Tally } from '../tables/survey';
@@ -45,8 +45,8 @@ export const theftReader: Reader = {
     );
     const [prefectures, years] = [new Tally<string>(), new Tally<number>()];
     await survey(document, (cells) => {
-      const { prefecture, moment } = understand(columns.of(cells), context);
-      prefectures.add(prefecture);
+      const { theft, moment } = understand(columns.of(cells), context);
+      prefectures.add(theft.prefecture);
       years.add(moment && jstParts(moment.at).year);
     });
     const edition = { prefecture: prefectures.ranked()[0], year: years.ranked()[0] };
@@ -63,9 +63,10 @@ function understand(cell: (field: TheftField) => string, { gazetteer, now }: Rea
   for (const field of FIELDS) theft[field] = cell(field).normalize('NFKC').replace(/\s/g, '');
   theft.offence = theft.offence.replace('狙い', 'ねらい');
   const coded = codedMunicipality(theft, gazetteer);
+  theft.prefecture ||= coded?.prefecture ?? '';
+  theft.municipality ||= coded?.municipality ?? '';
   return {
     theft,
-    prefecture: theft.prefecture || coded?.prefecture,
     municipalityCode: coded?.municipalityCode ?? undefined,
     moment: refuseFuture(readDateAndTime(cell('date'), theft.hour), now),
   };
@@ -80,37 +81,31 @@ function codedMunicipality({ code, prefecture }: Theft, gazetteer: Gazetteer): P
 }
 
 function toRecord(
-  { theft, prefecture, municipalityCode, moment }: ReturnType<typeof understand>,
+  { theft, municipalityCode, moment }: ReturnType<typeof understand>,
   file: Edition,
 ): IncidentRecord {
-  if (!file.prefecture || !(theft.municipality || municipalityCode))
-    throw new BadRow('it names no municipality');
+  if (!file.prefecture || !theft.municipality) throw new BadRow('it names no municipality');
   if (!theft.offence) throw new BadRow('手口 is empty');
   if (!file.year) throw new BadRow('no row of the file has a date, so its year is unknown');
 
   // The same row has one key in every saving of the file, however that spells its code, date and hour.
   const { code, date, hour, ...facts } = theft;
-  const content = [
-    ...Object.values(facts),
-    theft.municipality || municipalityCode,
-    moment?.at.getTime(),
-    moment?.precision,
-  ];
+  const content = [...Object.values(facts), moment?.at.getTime(), moment?.precision];
   return {
     ...describeTheft(theft),
     sourceName: `${file.prefecture === '東京都' ? '警視庁' : `${file.prefecture}警察`} 犯罪オープンデータ`,
     sourceUrl: SOURCE_URL,
     edition: `${theft.offence} ${file.year}`,
-    key: `${file.year}-${fingerprint(content.join('\t'))}`,
+    key: `${file.year}-${fingerprint(content)}`,
     coded: true,
     occurredAt: moment?.at ?? null,
     timePrecision: moment?.precision ?? 'year',
     year: file.year,
     publishedAt: null,
     place: {
-      prefecture: prefecture || file.prefecture,
+      prefecture: theft.prefecture || file.prefecture,
       municipalityCode,
-      address: theft.municipality ? `${theft.prefecture}${theft.municipality}${theft.town}` : theft.town,
+      address: `${theft.prefecture}${theft.municipality}${theft.town}`,
     },
   };
 }

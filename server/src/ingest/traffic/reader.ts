@@ -10,7 +10,7 @@ import { JIS_PREFECTURES } from './codes';
 import { TRAFFIC_LAYOUT, type Accident, type TrafficField } from './layout';
 import { describeAccident } from './words';
 
-const SOURCE_NAME = '警察庁 交通事故統計';
+export const TRAFFIC_SOURCE_NAME = '警察庁 交通事故統計';
 const SOURCE_URL = 'https://www.npa.go.jp/publications/statistics/koutsuu/opendata/index_opendata.html';
 
 /**
@@ -91,7 +91,7 @@ function toRecord(code: Accident, fileYear: number, now: Date): IncidentRecord {
   const { title, summary, attributes } = describeAccident(code);
 
   return {
-    sourceName: SOURCE_NAME,
+    sourceName: TRAFFIC_SOURCE_NAME,
     sourceUrl: SOURCE_URL,
     // Numbers start again in each file, so with the accident's own year thousands would collide.
     key: `${fileYear}-${police}-${whole(code, 'station')}-${whole(code, 'number')}`,
