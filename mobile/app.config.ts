@@ -1,14 +1,18 @@
+// Lets this file import other TypeScript.
+import 'tsx/cjs';
 import type { ExpoConfig } from 'expo/config';
+import { baseConfig } from './config/base';
+import { releaseConfig } from './config/release';
 
-export default (): ExpoConfig => ({
-  name: 'Machiakari',
-  slug: 'machiakari',
-  scheme: 'machiakari',
-  web: { output: 'single' },
-  plugins: ['expo-router'],
-  experiments: {
-    typedRoutes: true,
-    reactCompiler: true,
-    ...(process.env.APP_TARGET === 'web' && { baseUrl: '/app' }),
-  },
-});
+const IMAGES = './assets/images';
+
+export default (): ExpoConfig => {
+  // The web version calls the server that serves it, and so needs none of a phone release's settings.
+  const web = process.env.APP_TARGET === 'web';
+  const config = web ? baseConfig(IMAGES) : releaseConfig(IMAGES);
+  return {
+    ...config,
+    plugins: ['expo-router', ...(config.plugins ?? [])],
+    experiments: { ...config.experiments, typedRoutes: true, ...(web && { baseUrl: '/app' }) },
+  };
+};

@@ -1,13 +1,11 @@
 import type { MemberParts, Vault } from '@/types/app-parts';
 
-const VAULT_KEY = 'dev.vault';
-
 /** Stands in for the keychain. */
-export const browserVault: Vault = {
-  read: async () => localStorage.getItem(VAULT_KEY),
-  write: async (secret) => localStorage.setItem(VAULT_KEY, secret),
-  clear: async () => localStorage.removeItem(VAULT_KEY),
-};
+export const browserVault = (key: string): Vault => ({
+  read: async () => localStorage.getItem(key),
+  write: async (secret) => localStorage.setItem(key, secret),
+  clear: async () => localStorage.removeItem(key),
+});
 
 /** Stands in for the share sheet. */
 export const downloadFile: MemberParts['offerFile'] = async ({ name, type, text }) => {

@@ -1,4 +1,5 @@
 import NetInfo from '@react-native-community/netinfo';
+import { randomUUID } from 'expo-crypto';
 import { File, Paths } from 'expo-file-system';
 import * as SecureStore from 'expo-secure-store';
 import { shareAsync } from 'expo-sharing';
@@ -6,22 +7,27 @@ import { openDatabaseAsync } from 'expo-sqlite';
 import Storage from 'expo-sqlite/kv-store';
 import { openBrowserAsync } from 'expo-web-browser';
 import { Linking } from 'react-native';
-import type { AppParts, MemberParts } from '@/types/app-parts';
+import type { AppParts, MemberParts, Vault } from '@/types/app-parts';
 import type { PushChannel } from '@/types/push';
 import { deviceLocator } from './locator';
 import { deviceNotifications } from './notifications';
 import { PhoneMap } from './PhoneMap';
 import { devicePhotos } from './photos';
 
-const SESSION_KEY = 'session';
 const THIS_DEVICE_ONLY = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
 
+function secureVault(key: string): Vault {
+  return {
+    read: () => SecureStore.getItemAsync(key),
+    write: (secret) => SecureStore.setItemAsync(key, secret, THIS_DEVICE_ONLY),
+    clear: () => SecureStore.deleteItemAsync(key),
+  };
+}
+
 const member: MemberParts = {
-  vault: {
-    read: () => SecureStore.getItemAsync(SESSION_KEY),
-    write: (secret) => SecureStore.setItemAsync(SESSION_KEY, secret, THIS_DEVICE_ONLY),
-    clear: () => SecureStore.deleteItemAsync(SESSION_KEY),
-  },
+  vault: secureVault('session'),
+  revocations: secureVault('revocations'),
+  newId: randomUUID,
   openDatabase: () => openDatabaseAsync('machiakari.db'),
   photos: devicePhotos,
   notifications: deviceNotifications,

@@ -32,6 +32,16 @@ export function isRefused(error: unknown): error is RequestFailure {
   return error instanceof RequestFailure && error.kind === 'refused' && (error.status ?? 500) < 500;
 }
 
+/** Whether the server says that the thing asked for is not there, or no longer. */
+export function isGone(error: unknown): boolean {
+  return isRefused(error) && (error.status === 404 || error.status === 410);
+}
+
+/** What is already gone, perhaps by a request whose reply was lost, needs no deleting. */
+export function unlessGone(error: unknown): void {
+  if (!isGone(error)) throw error;
+}
+
 interface Caller {
   language: Language;
   token?: string;

@@ -26,6 +26,10 @@ export interface AppParts {
 
 export interface MemberParts {
   vault: Vault;
+  /** Keeps the tokens of a sign-out that was made offline, until the server has revoked them. */
+  revocations: Vault;
+  /** A random UUID. */
+  newId: () => string;
   openDatabase: () => Promise<SqlDatabase>;
   photos: PhotoSource;
   notifications: NotificationAccess;

@@ -50,7 +50,7 @@ export function Dialog({ title, onClose, footer, children }: PropsWithChildren<P
 
 interface QuestionProps extends Omit<Props, 'footer'> {
   body: string;
-  confirm: Action;
+  confirm: Action & { disabled?: boolean };
   cancelLabel?: string;
   destructive?: boolean;
   busy?: boolean;

@@ -46,7 +46,7 @@ export function Field({
           style={[
             styles.input,
             { fontSize: Math.round(16 * textScale) },
-            input.multiline && styles.tall,
+            input.multiline && [styles.tall, { lineHeight: Math.round(23 * textScale) }],
             style,
           ]}
           onFocus={(event) => {

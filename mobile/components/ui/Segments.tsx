@@ -6,7 +6,7 @@ import { Touchable } from './Touchable';
 
 interface Props<Value> {
   label: string;
-  options: readonly { value: Value; label: string }[];
+  options: readonly { value: Value; label: string; spokenLabel?: string }[];
   value: Value | undefined;
   onChange: (value: Value) => void;
   /** Without a ground of its own, for use inside `Frosted`. */
@@ -32,6 +32,7 @@ export function Segments<Value extends string | number>({
             haptic
             role="radio"
             aria-checked={chosen}
+            aria-label={option.spokenLabel}
             onPress={() => onChange(option.value)}
             style={styles.target}
           >

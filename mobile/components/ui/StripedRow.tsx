@@ -18,15 +18,27 @@ interface Props {
   /** What to say of an unread row to a screen reader. Given, the row is tinted and dotted. */
   unreadLabel?: string;
   onPress: () => void;
+  /** Buttons of the row's own, below the part that can be pressed. */
+  footer?: ReactNode;
 }
 
 /** The card that every list is made of. */
-export function StripedRow({ colour, leading, title, detail, pills, aside, unreadLabel, onPress }: Props) {
+export function StripedRow({
+  colour,
+  leading,
+  title,
+  detail,
+  pills,
+  aside,
+  unreadLabel,
+  onPress,
+  footer,
+}: Props) {
   const styles = useStyles(sheets);
   return (
-    <Touchable onPress={onPress} style={styles.target}>
-      <Card flush style={[styles.card, !!unreadLabel && styles.unread]}>
-        <View style={[styles.stripe, { backgroundColor: colour }]} />
+    <Card flush style={!!unreadLabel && styles.unread}>
+      <View style={[styles.stripe, { backgroundColor: colour }]} />
+      <Touchable onPress={onPress} style={styles.target}>
         <View style={styles.leading}>
           {leading}
           {!!unreadLabel && <View role="img" aria-label={unreadLabel} style={styles.dot} />}
@@ -45,16 +57,24 @@ export function StripedRow({ colour, leading, title, detail, pills, aside, unrea
           )}
           {pills && <View style={styles.pills}>{pills}</View>}
         </View>
-      </Card>
-    </Touchable>
+      </Touchable>
+      {footer && <View style={styles.footer}>{footer}</View>}
+    </Card>
   );
 }
 
 const sheets = themed((theme) => ({
-  target: { borderRadius: 16 },
-  card: { flexDirection: 'row', gap: 10, paddingRight: 12 },
+  target: {
+    flexDirection: 'row',
+    gap: 10,
+    paddingLeft: 14,
+    paddingRight: 12,
+    borderRadius: 15,
+    outlineOffset: -2,
+  },
+  footer: { marginLeft: 4 },
   unread: { backgroundColor: theme.unread, borderColor: theme.brand },
-  stripe: { width: 4 },
+  stripe: { position: 'absolute', top: 0, bottom: 0, width: 4 },
   leading: { alignSelf: 'center', marginVertical: 12 },
   dot: {
     position: 'absolute',

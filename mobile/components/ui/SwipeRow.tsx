@@ -1,5 +1,5 @@
-import { useState, type PropsWithChildren } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useEffect, useRef, useState, type PropsWithChildren } from 'react';
+import { Platform, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { themed, useStyles } from '@/hooks/use-theme';
@@ -9,6 +9,7 @@ import { Touchable } from './Touchable';
 
 const ACTION_WIDTH = 72;
 const OPEN_OFFSET = -(ACTION_WIDTH + 8);
+const SLACK = 12;
 const FULL_SWIPE = -180;
 
 /**
@@ -22,6 +23,23 @@ export function SwipeRow({ action, children }: PropsWithChildren<{ action: Requi
   const offset = useSharedValue(0);
   const slid = useAnimatedStyle(() => ({ transform: [{ translateX: offset.value }] }));
 
+  // In a browser, the release that ends a drag also clicks the row.
+  const frame = useRef<View>(null);
+  useEffect(() => {
+    if (Platform.OS !== 'web') return;
+    const element = frame.current as unknown as HTMLElement;
+    const listening = new AbortController();
+    const options = { capture: true, signal: listening.signal };
+    let pressedAt = 0;
+    element.addEventListener('pointerdown', ({ clientX }) => (pressedAt = clientX), options);
+    element.addEventListener(
+      'click',
+      (click) => click.detail > 0 && Math.abs(click.clientX - pressedAt) > SLACK && click.stopPropagation(),
+      options,
+    );
+    return () => listening.abort();
+  }, []);
+
   function settle(opened: boolean) {
     setOpen(opened);
     offset.set(withTiming(opened ? OPEN_OFFSET : 0, { duration: 160 }));
@@ -30,8 +48,8 @@ export function SwipeRow({ action, children }: PropsWithChildren<{ action: Requi
   const rest = open ? OPEN_OFFSET : 0;
   const swipe = Gesture.Pan()
     .runOnJS(true)
-    .activeOffsetX([-12, 12])
-    .failOffsetY([-12, 12])
+    .activeOffsetX([-SLACK, SLACK])
+    .failOffsetY([-SLACK, SLACK])
     .onStart(() => setDragging(true))
     .onUpdate(({ translationX }) => offset.set(Math.min(0, rest + translationX)))
     .onEnd(({ translationX }, finished) => {
@@ -42,12 +60,11 @@ export function SwipeRow({ action, children }: PropsWithChildren<{ action: Requi
     });
 
   return (
-    <View>
+    <View ref={frame}>
       <GestureDetector gesture={swipe} touchAction="pan-y">
         <Animated.View style={[styles.row, slid]}>
           {children}
-          {/* Takes the release that ends a drag, which would otherwise press the row, and the tap that closes it. */}
-          {(open || dragging) && (
+          {open && (
             <View
               onStartShouldSetResponder={() => true}
               onResponderRelease={() => dragging || settle(false)}

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { queryString } from '@machiakari/core/query-string';
 import { AxiosError } from 'axios';
 import { act, renderRouter, screen, waitFor } from 'expo-router/testing-library';
@@ -13,7 +14,14 @@ import { memorySqlite } from './sqlite';
 function transportTo(api, network) {
   return async (config) => {
     if (!network.online) throw new AxiosError('Network Error', AxiosError.ERR_NETWORK, config);
-    const { status, body } = await api.send({
+    let timer;
+    const timeout = new Promise((_resolve, reject) => {
+      timer = setTimeout(
+        () => reject(new AxiosError('timeout', AxiosError.ETIMEDOUT, config)),
+        config.timeout,
+      );
+    });
+    const answer = api.send({
       method: config.method.toUpperCase(),
       address: [config.url, queryString(config.params ?? {})].filter(Boolean).join('?'),
       headers: {
@@ -22,10 +30,20 @@ function transportTo(api, network) {
       },
       body: typeof config.data === 'string' ? JSON.parse(config.data) : config.data,
     });
+    const { status, body } = await Promise.race([answer, timeout]).finally(() => clearTimeout(timer));
     const response = { status, data: body, headers: {}, config };
     if (status >= 400)
       throw new AxiosError(body.message, AxiosError.ERR_BAD_RESPONSE, config, null, response);
     return response;
+  };
+}
+
+function memoryVault() {
+  let secret = null;
+  return {
+    read: async () => secret,
+    write: async (value) => void (secret = value),
+    clear: async () => void (secret = null),
   };
 }
 
@@ -43,7 +61,6 @@ export async function createPhone() {
   };
   const map = mapStandIn();
   const alerts = alertStandIns();
-  let secret = null;
   let running;
 
   const parts = {
@@ -69,11 +86,9 @@ export async function createPhone() {
     reportError: jest.fn(console.error),
     member: {
       ...alerts.parts,
-      vault: {
-        read: async () => secret,
-        write: async (value) => void (secret = value),
-        clear: async () => void (secret = null),
-      },
+      vault: memoryVault(),
+      revocations: memoryVault(),
+      newId: randomUUID,
       openDatabase: async () => sqlite,
       photos: photoStandIn(),
       offerFile: jest.fn(async () => {}),
