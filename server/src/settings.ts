@@ -9,7 +9,9 @@ const settingsSchema = z.object({
   DATABASE_URL: z
     .string()
     .regex(/^postgres(ql)?:\/\//)
-    .describe('a PostgreSQL address such as postgres://user:password@localhost/machiakari'),
+    .describe(
+      'a PostgreSQL address such as postgres://user:password@localhost/machiakari (for the database of `npm run dev`, write dev:admin in place of admin)',
+    ),
   DATABASE_POOL_SIZE: count.min(2).default(10).describe('a whole number, 2 or more'),
   HOST: z.string().default('127.0.0.1'),
   PORT: z.coerce.number().int().min(0).max(65_535).default(3000).describe('a port number'),

@@ -7,6 +7,8 @@ import type { Db } from './connect';
 export interface Jobs {
   tasks: TaskList;
   schedule?: CronItem[];
+  /** Tasks that are queued when a worker starts, and then more often than cron can. */
+  repeat?: { task: string; seconds: number }[];
 }
 
 interface JobOptions {

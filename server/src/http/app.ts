@@ -2,6 +2,7 @@ import compress from '@fastify/compress';
 import cors from '@fastify/cors';
 import helmet from '@fastify/helmet';
 import rateLimit from '@fastify/rate-limit';
+import { POST_LIMITS } from '@machiakari/core/api/posts';
 import { refusals } from '@machiakari/core/refusal';
 import Fastify, { type FastifyBaseLogger } from 'fastify';
 import type { ZodTypeProvider } from 'fastify-type-provider-zod';
@@ -20,7 +21,7 @@ export async function buildApi(services: Services): Promise<Api> {
   const api = Fastify({
     loggerInstance: services.log as FastifyBaseLogger,
     bodyLimit: BODY_LIMIT_BYTES,
-    requestTimeout: 120_000,
+    requestTimeout: POST_LIMITS.uploadSeconds * 1000,
     trustProxy: settings.TRUSTED_PROXIES ?? false,
     frameworkErrors: sendFailure,
   }).withTypeProvider<ZodTypeProvider>();
