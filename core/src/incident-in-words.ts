@@ -45,7 +45,7 @@ export function occurredInWords(
 ): string | null {
   const japanese = language === 'ja';
   const { year, hour } = jstParts(occurredAt ?? datedAt);
-  if (timePrecision === 'year') return japanese ? `${year}年中（日付不明）` : `${year}, date unknown`;
+  if (timePrecision === 'year') return japanese ? `${year}年中 日付不明` : `${year}, date unknown`;
   if (occurredAt === null) return null;
   if (timePrecision === 'minute') return dayAndTime(occurredAt, language);
   const day = fullDay(occurredAt, language);

@@ -4,13 +4,14 @@ export const ZOOM = {
   widest: 3,
   prefecture: 8,
   municipality: 11,
+  district: 14,
   neighbourhood: 15,
   street: 16,
   closest: 19,
 };
 
-/** Every inhabited island, from Yonaguni to Hokkaido. */
-export const NATIONAL_VIEW: Bbox = [122.9, 24, 145.9, 45.6];
+/** Every inhabited island, from Yonaguni to Hokkaido, and some sea below Okinawa for the buttons to float on. */
+export const NATIONAL_VIEW: Bbox = [122.9, 21, 145.9, 45.6];
 
 export const MOST_MARKS = 150;
 

@@ -10,7 +10,7 @@ import { sameViewpoint, viewpointAt, viewpointFitting } from '@/utils/viewpoint'
 import { useOneIncident } from './use-incidents';
 import { useViewAddress } from './use-view-address';
 
-const MARGIN = 16;
+const MARGIN = 6;
 
 export interface MapChoices {
   /** Undefined for all dates. */
@@ -53,6 +53,7 @@ export function useHomeMap(frame: MapFrame) {
   return {
     viewpoint: viewed ?? viewpointFitting(NATIONAL_VIEW, frame, MARGIN),
     onMove: (viewpoint: Viewpoint) => change(viewpoint),
+    singledOut: address.incident,
     choices,
     choose(chosen: Partial<MapChoices>) {
       const next = { ...choices, ...chosen };

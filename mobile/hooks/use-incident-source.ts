@@ -2,15 +2,17 @@ import type { Page } from '@machiakari/core/api/common';
 import type { IncidentFilter } from '@machiakari/core/api/incident-filter';
 import type { Incident } from '@machiakari/core/api/incidents';
 import { LIMITS } from '@machiakari/core/limits';
-import { ZOOM } from '@/constants/map';
 import { useSession } from '@/context/SessionContext';
 import { RequestFailure, isRefused } from '@/services/http';
 import { fetchCells, fetchIncidentPage, fetchOneIncident } from '@/services/incidents';
 import { cellSpecks, incidentSpeck, totalOf, type Speck } from '@/utils/map-specks';
+import type { Survey } from '@/utils/map-survey';
 import { useSavedIncidents } from './use-saved-incidents';
 
 const LIST_PAGE = 30;
 const MAP_PAGE = LIMITS.pageSize.most;
+
+type Detail = Omit<Survey, 'bbox'>;
 
 const isUnreachable = (error: unknown) => error instanceof RequestFailure && error.kind === 'unreachable';
 
@@ -33,11 +35,14 @@ export function useIncidentSource() {
     return page;
   }
 
-  async function freshSpecks(filter: IncidentFilter, zoom: number, signal: AbortSignal) {
+  async function freshSpecks(
+    filter: IncidentFilter,
+    { cellZoom: zoom, closeUp }: Detail,
+    signal: AbortSignal,
+  ) {
     const cells = await fetchCells(http, { ...filter, zoom }, signal);
     const total = totalOf(cells);
-    // Close up, even a part of the incidents tells which counts are towns and which are whole cities.
-    if (total === 0 || (total > MAP_PAGE && zoom < ZOOM.neighbourhood)) return cellSpecks(cells, zoom, []);
+    if (total === 0 || (total > MAP_PAGE && !closeUp)) return cellSpecks(cells, zoom, []);
     const { items, nextCursor } = await seenPage({ ...filter, limit: MAP_PAGE }, signal);
     return nextCursor === null ? items.map(incidentSpeck) : cellSpecks(cells, zoom, items);
   }
@@ -59,8 +64,8 @@ export function useIncidentSource() {
         async (error: unknown) => (await savedInstead(error, filter)).length,
       ),
 
-    specks: (filter: IncidentFilter, zoom: number, signal: AbortSignal): Promise<Speck[]> =>
-      freshSpecks(filter, zoom, signal).catch(async (error: unknown) =>
+    specks: (filter: IncidentFilter, detail: Detail, signal: AbortSignal): Promise<Speck[]> =>
+      freshSpecks(filter, detail, signal).catch(async (error: unknown) =>
         (await savedInstead(error, filter)).map(incidentSpeck),
       ),
 

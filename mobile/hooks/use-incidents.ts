@@ -1,9 +1,9 @@
 import type { IncidentFilter } from '@machiakari/core/api/incident-filter';
-import type { Bbox } from '@machiakari/core/geo';
 import { MINUTE_MS } from '@machiakari/core/time';
 import { keepPreviousData, skipToken, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
-import { onCellGrid } from '@/utils/map-specks';
+import type { MapFrame, Viewpoint } from '@/types/map';
+import { surveyOf } from '@/utils/map-survey';
 import { useIncidentSource } from './use-incident-source';
 import { usePages } from './use-pages';
 import { useSavedIncidents } from './use-saved-incidents';
@@ -36,14 +36,13 @@ export function useIncidentTotal(filter: IncidentFilter): number | undefined {
   }).data;
 }
 
-export function useIncidentSpecks(filter: IncidentFilter, seen: Bbox, zoom: number) {
+export function useIncidentSpecks(filter: IncidentFilter, viewpoint: Viewpoint, frame: MapFrame) {
   const source = useIncidentSource();
-  const level = Math.floor(zoom);
-  const bbox = onCellGrid(seen, level);
+  const { bbox, ...detail } = surveyOf(viewpoint, frame);
   const { data, error, isPending, isPlaceholderData } = useQuery({
     ...useSteadyAndFresh(),
-    queryKey: [INCIDENTS, 'specks', { ...filter, bbox }, level],
-    queryFn: ({ signal }) => source.specks({ ...filter, bbox }, level, signal),
+    queryKey: [INCIDENTS, 'specks', { ...filter, bbox }, detail],
+    queryFn: ({ signal }) => source.specks({ ...filter, bbox }, detail, signal),
   });
   return { specks: data, bbox, error, loading: isPending || isPlaceholderData };
 }

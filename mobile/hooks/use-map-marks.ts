@@ -14,7 +14,7 @@ import { tallyInWords } from '@/utils/filter-in-words';
 import { groupSpecks, lookOfGroup, type SpeckGroup } from '@/utils/map-groups';
 import { fuzzRing } from '@/utils/map-overlays';
 import { postSpeck } from '@/utils/map-specks';
-import { bboxSeen, clamp, viewpointAt, viewpointFitting } from '@/utils/viewpoint';
+import { clamp, viewpointAt, viewpointFitting } from '@/utils/viewpoint';
 import { useIncidentSpecks } from './use-incidents';
 import { usePostsInView } from './use-posts-in-view';
 
@@ -52,14 +52,16 @@ function townRings(groups: SpeckGroup[], theme: Theme): MapRing[] {
 interface View extends Pick<MapSurfaceProps, 'frame' | 'viewpoint' | 'onMove'> {
   filter: IncidentFilter;
   withPosts: boolean;
+  /** The id of an incident to single out while no sheet is open. */
+  singledOut?: string;
 }
 
 /** What a map draws of a filter's incidents and of posts, and what a press on each does. */
-export function useMapMarks({ filter, withPosts, frame, viewpoint, onMove }: View) {
+export function useMapMarks({ filter, withPosts, singledOut, frame, viewpoint, onMove }: View) {
   const { theme, language } = useDisplay();
-  const openPath = usePathname();
+  const selectedId = /^\/(?:incident|post)\/(.+)$/.exec(usePathname())?.[1] ?? singledOut;
   const { zoom } = viewpoint;
-  const { specks = [], bbox, error, loading } = useIncidentSpecks(filter, bboxSeen(viewpoint, frame), zoom);
+  const { specks = [], bbox, error, loading } = useIncidentSpecks(filter, viewpoint, frame);
   const posts = usePostsInView({ bbox, days: filter.days, enabled: withPosts });
   const groups = groupSpecks([...specks, ...posts.map(postSpeck)], zoom);
 
@@ -77,7 +79,8 @@ export function useMapMarks({ filter, withPosts, frame, viewpoint, onMove }: Vie
 
   const marks = groups.map((group): MapMark => {
     const { key, lat, lng } = group;
-    const look = { ...lookOfGroup(group), selected: group.specks.some((speck) => speck.key === openPath) };
+    const selected = [...group.incidents, ...group.posts].some(({ id }) => id === selectedId);
+    const look = { ...lookOfGroup(group), selected };
     return { key, lat, lng, look, label: labelOf(group, look, language), onPress: () => open(group) };
   });
   const ringed = zoom >= ZOOM.neighbourhood ? groups : groups.filter(({ oneSpot }) => oneSpot);

@@ -1,4 +1,3 @@
-import 'maplibre-gl/dist/maplibre-gl.css';
 import type { Map as LibreMap } from 'maplibre-gl';
 import { useEffect, useEffectEvent, useRef, useState, type KeyboardEvent } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -12,7 +11,7 @@ import { useSteering } from '@/hooks/use-steering';
 import { useWords } from '@/hooks/use-words';
 import type { MapSurfaceProps } from '@/types/map';
 import { BrowserMarker } from './browser-map/BrowserMarker';
-import { cameraOf, createMap, viewpointOf } from './browser-map/create-map';
+import { cameraOf, createMap, flyTo, viewpointOf } from './browser-map/create-map';
 import { drawRings, styleWithRings } from './browser-map/style';
 
 const FILL = { position: 'absolute', inset: 0, zIndex: 0 } as const;
@@ -27,7 +26,7 @@ export function BrowserMap(props: MapSurfaceProps) {
   const container = useRef<HTMLDivElement>(null);
   const [map, setMap] = useState<LibreMap | null>();
 
-  const report = useSteering(props, (viewpoint) => map?.flyTo({ ...cameraOf(viewpoint), duration: 600 }));
+  const report = useSteering(props, (viewpoint) => map && flyTo(map, viewpoint));
   const start = useEffectEvent((element: HTMLElement) => createMap(element, props));
   const rest = useEffectEvent((moved: LibreMap) => report(viewpointOf(moved)));
   const ringsNow = useEffectEvent(() => rings);

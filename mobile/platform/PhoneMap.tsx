@@ -37,8 +37,8 @@ function regionOf(viewpoint: Viewpoint, frame: MapFrame): Region {
 function viewpointOf(region: Region, frame: MapFrame): Viewpoint {
   const { lat, lng } = pointOf(region);
   const [up, across] = [region.latitudeDelta / 2, Math.abs(region.longitudeDelta) / 2];
-  const fitted = viewpointFitting([lng - across, lat - up, lng + across, lat + up], frame);
-  return APPLE ? viewpointAt({ lat, lng }, fitted.zoom) : fitted;
+  const { zoom } = viewpointFitting([lng - across, lat, lng + across, lat], frame);
+  return viewpointAt(APPLE ? { lat, lng } : viewpointFitting([lng, lat - up, lng, lat + up], frame), zoom);
 }
 
 function PhoneMarker({ mark }: { mark: MapMark }) {

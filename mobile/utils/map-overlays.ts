@@ -11,7 +11,7 @@ export function radiusRing({ lat, lng }: LatLng, radiusKm: number, theme: Theme)
 
 /** Says that the source named a town and no spot. */
 export function fuzzRing({ lat, lng }: LatLng, colour: string): MapRing {
-  const paint = { fill: faded(colour, 0.1), stroke: faded(colour, 0.55) };
+  const paint = { fill: faded(colour, 0.07), stroke: faded(colour, 0.4) };
   return { key: `${lat},${lng}`, lat, lng, radiusMetres: LIMITS.fuzzRadiusMetres, ...paint };
 }
 

@@ -26,10 +26,10 @@ function speckAt(key: string, { lat, lng }: LatLng): Speck {
   return { key, lat, lng, count: 1, extent: [lng, lat, lng, lat], incidents: [] };
 }
 
-export const postSpeck = (post: Post): Speck => ({ ...speckAt(`/post/${post.id}`, post), post });
+export const postSpeck = (post: Post): Speck => ({ ...speckAt(`post ${post.id}`, post), post });
 
 export const incidentSpeck = (incident: Incident): Speck => ({
-  ...speckAt(`/incident/${incident.id}`, incident),
+  ...speckAt(`incident ${incident.id}`, incident),
   incidents: [incident],
 });
 
@@ -48,15 +48,4 @@ export function cellSpecks(cells: Cell[], zoom: number, loaded: Incident[]): Spe
     const extent: Bbox = [x * size.lng, y * size.lat, (x + 1) * size.lng, (y + 1) * size.lat];
     return { ...cell, key: `cell ${cell.lat},${cell.lng}`, extent, incidents };
   });
-}
-
-/** The box widened to whole pairs of cells, so that no cell is counted in part and a small pan needs no request. */
-export function onCellGrid([west, south, east, north]: Bbox, zoom: number): Bbox {
-  const { lat, lng } = cellSize(zoom - 1);
-  return [
-    Math.floor(west / lng) * lng,
-    Math.floor(south / lat) * lat,
-    Math.ceil(east / lng) * lng,
-    Math.ceil(north / lat) * lat,
-  ];
 }

@@ -24,7 +24,10 @@ function addressOf(point: LatLng, { zoom = ZOOM.street, date }: Options = {}): V
 /** The Map as close to an incident as its place is known. */
 export function addressOfIncident(incident: Incident): ViewAddress {
   const date = incident.timePrecision === 'year' ? null : incident.datedAt;
-  return addressOf(incident, { zoom: ZOOM_FOR[incident.locationPrecision], date });
+  return {
+    ...addressOf(incident, { zoom: ZOOM_FOR[incident.locationPrecision], date }),
+    incident: incident.id,
+  };
 }
 
 /** Closes whatever lies over the Map, and gives it this address. */

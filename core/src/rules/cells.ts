@@ -1,4 +1,4 @@
-const CELL_POINTS = 64;
+export const CELL_POINTS = 64;
 
 /** Cells are square on screen in the middle of Honshu, where a degree of latitude is drawn this much longer. */
 const MERCATOR_STRETCH = 1.25;

@@ -32,18 +32,24 @@ export function IncidentCard({ incident, from, remark, unreadLabel, onOpen }: Pr
   const tags = [...(remark ? [{ label: remark }] : []), ...useIncidentTags(incident)];
   const title = incidentTitle(incident, language);
   const category = categoryOf(incident.category)[language];
-  // A city-wide notice stands at the town hall, and its distance would mean nothing.
-  const distance = from && incident.locationPrecision !== 'city' && distanceInWords(kmFrom(from, incident));
   const date =
     incident.timePrecision === 'year'
       ? words.sometimeIn(jstParts(incident.datedAt).year)
       : briefDay(incident.datedAt, language);
+
+  // A town stands at its middle, and a city-wide notice at the town hall, whose distance would mean nothing.
+  function distanceAsKnown(km: number) {
+    if (incident.locationPrecision === 'city') return undefined;
+    if (incident.locationPrecision === 'point') return distanceInWords(km);
+    return words.roughly(distanceInWords(Math.max(1, Math.round(km * 10)) / 10));
+  }
 
   function open() {
     onOpen?.();
     router.push(`/incident/${incident.id}`);
   }
 
+  const distance = from && distanceAsKnown(kmFrom(from, incident));
   return (
     <StripedRow
       colour={theme.hueOf(incident.category)}

@@ -11,6 +11,7 @@ import { useLanguage, useWords } from '@/hooks/use-words';
 
 function Step({ label, time, last }: { label: string; time: string; last?: boolean }) {
   const styles = useStyles(sheets);
+  const afterTheDay = useLanguage() === 'ja' ? ' ' : ', ';
   return (
     <View accessible style={styles.step}>
       <View style={styles.track}>
@@ -21,7 +22,7 @@ function Step({ label, time, last }: { label: string; time: string; last?: boole
         {!last && <View style={styles.line} />}
       </View>
       <Text kind="secondary" tone="text">
-        {time}
+        {time.replace(afterTheDay, '\n')}
       </Text>
     </View>
   );

@@ -41,10 +41,10 @@ export function HomeMap() {
   usePageTitle(useWords(commonWords).tabs.index);
 
   const { frame, top, bottom, measureMap, measureHead, measureFoot } = useMapFrame();
-  const { viewpoint, onMove, choices, choose } = useHomeMap(frame);
+  const { viewpoint, onMove, singledOut, choices, choose } = useHomeMap(frame);
   const view = { frame, viewpoint, onMove };
   const { withPosts, ...filter } = choices;
-  const { marks, rings, posts, error, loading } = useMapMarks({ ...view, filter, withPosts });
+  const { marks, rings, posts, error, loading } = useMapMarks({ ...view, filter, withPosts, singledOut });
 
   const inView = { ...filter, bbox: bboxSeen(viewpoint, frame) };
   const postsInView = posts.filter((post) => bboxHolds(inView.bbox, post));

@@ -14,7 +14,7 @@ export const incidentDetailWords = defineWords(
     addedOn: '掲載日',
     notStated: '記載なし',
     laterWord: '続報',
-    disclaimer: '公的情報は、公表された時点で数日前のものの場合があります。',
+    disclaimer: '公的情報は、発生から公表まで数日かかることがあります。',
     report: '内容',
     sourceWords: '情報源の原文',
     place: 'おおよその場所',

@@ -4,7 +4,7 @@ export const mapWords = defineWords(
   {
     label: '事件・事故の地図',
     unavailable: 'このブラウザでは地図を表示できません。一覧と検索はそのままお使いいただけます。',
-    banner: '公的情報は数日前のものの場合があります',
+    banner: '公的情報は数日遅れることがあります',
     sources: '情報源',
     search: '検索',
     period: '期間',
@@ -32,8 +32,8 @@ export const mapWords = defineWords(
     checkSources: '情報源を確かめる',
     introduction: {
       title: 'まちあかりへようこそ',
-      body: '警察や自治体の公表情報を地図に。気になる場所を検索して、見守りに登録できます。',
-      bodyOnTheWeb: '警察や自治体の公表情報を地図に。拡大するか、気になる場所を検索してください。',
+      body: '警察や自治体の情報を地図に。場所を検索して、見守りに登録できます。',
+      bodyOnTheWeb: '警察や自治体の情報を地図に。拡大するか、場所を検索してください。',
       dismiss: '案内を閉じる',
     },
   },
@@ -68,8 +68,8 @@ export const mapWords = defineWords(
     checkSources: 'Check the sources',
     introduction: {
       title: 'Welcome to Machiakari',
-      body: 'See what police and cities report. Search for a place to watch it.',
-      bodyOnTheWeb: 'See what police and cities report. Zoom in, or search for a place.',
+      body: 'Police and city reports, mapped. Search a place to watch it.',
+      bodyOnTheWeb: 'Police and city reports, mapped. Zoom in or search for a place.',
       dismiss: 'Dismiss the introduction',
     },
   },

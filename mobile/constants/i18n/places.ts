@@ -32,7 +32,7 @@ export const placeWords = defineWords(
     },
   },
   {
-    placeholder: 'Town, station or postcode',
+    placeholder: 'Town, station, school',
     clear: 'Clear the place',
     noneFound: 'No such place was found. Try the name of a city or a station.',
     useMyLocation: 'Use my location',

@@ -34,7 +34,7 @@ export const searchWords = defineWords(
   },
   {
     place: 'Place',
-    nationwide: 'All of Japan',
+    nationwide: 'nationwide',
     radius: 'Radius',
     dates: 'Dates',
     lastDays: (days) => `Last ${days} days`,
