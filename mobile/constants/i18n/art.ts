@@ -43,7 +43,7 @@ export const legendWords = defineWords(
     },
     city: { name: 'City-wide', meaning: 'About a whole municipality, not any one spot.' },
     cluster: { name: 'Count', meaning: 'Reports close together. Tap to open them up.' },
-    post: { name: 'Member’s post', meaning: 'An outlined pin. It does not come from an authority.' },
+    post: { name: 'Post by a member', meaning: 'An outlined pin. It does not come from an authority.' },
     figures: 'Figures',
     described: {
       name: 'In colour',

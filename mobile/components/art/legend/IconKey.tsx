@@ -30,7 +30,7 @@ const ICONS = [
 ];
 
 /** Two columns need this much room each at the usual text size. */
-const NARROWEST_COLUMN = 150;
+const NARROWEST_COLUMN = 140;
 
 function NamedIcon({ name, children }: PropsWithChildren<{ name: string }>) {
   const styles = useStyles(sheets);
