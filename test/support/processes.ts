@@ -1,5 +1,6 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
+import { createInterface } from 'node:readline';
 import { text } from 'node:stream/consumers';
 import { fileURLToPath } from 'node:url';
 
@@ -23,4 +24,26 @@ export async function admin({ env }, args, input = '') {
     once(child, 'exit'),
   ]);
   return { code, stdout, stderr };
+}
+
+/** Runs `npm start` as a process of its own. `log` holds the lines that it has written so far. */
+export async function startServerProcess(env, ...duty) {
+  const child = spawnProgram('server/src/main.ts', duty, { ...env, LOG_LEVEL: 'info' });
+  const exited = once(child, 'close');
+  const log = [];
+  const url = await new Promise((resolve, reject) => {
+    for (const input of [child.stdout, child.stderr]) {
+      createInterface({ input }).on('line', (line) => {
+        log.push(line);
+        if (line.includes('"msg":"started"')) resolve(JSON.parse(line).url);
+      });
+    }
+    exited.then(() => reject(new Error(log.join('\n'))));
+  });
+  /** Resolves to the exit code. */
+  const end = async (signal = 'SIGKILL') => {
+    child.kill(signal);
+    return (await exited)[0];
+  };
+  return { url, log, end };
 }

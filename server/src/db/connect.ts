@@ -22,6 +22,7 @@ export async function connectDatabase(url: string, size = 10): Promise<Database>
     max: size,
     connectionTimeoutMillis: 10_000,
     keepAlive: true,
+    keepAliveInitialDelayMillis: 10_000,
     // Compiling a query costs more than running any of ours.
     options: '-c jit=off',
     types,

@@ -26,7 +26,12 @@ export async function listenForSignals(url: string): Promise<Signals> {
   let closed = false;
 
   async function connect() {
-    client = new pg.Client({ connectionString: url, keepAlive: true, connectionTimeoutMillis: 10_000 });
+    client = new pg.Client({
+      connectionString: url,
+      keepAlive: true,
+      keepAliveInitialDelayMillis: 10_000,
+      connectionTimeoutMillis: 10_000,
+    });
     client.on('notification', ({ payload = '' }) => events.emit(payload));
     client.on('error', reconnect);
     await client.connect();

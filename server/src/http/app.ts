@@ -24,8 +24,15 @@ export async function buildApi(services: Services): Promise<Api> {
     requestTimeout: POST_LIMITS.uploadSeconds * 1000,
     trustProxy: settings.TRUSTED_PROXIES ?? false,
     frameworkErrors: sendFailure,
+    // A request that arrives on an open connection while the server stops is still served.
+    return503OnClosing: false,
   }).withTypeProvider<ZodTypeProvider>();
 
+  // Many clients label every request as JSON, also one without a body.
+  const parseJson = api.getDefaultJsonParser('error', 'error');
+  api.addContentTypeParser<string>('application/json', { parseAs: 'string' }, (request, body, done) =>
+    body ? parseJson(request, body, done) : done(null),
+  );
   api.setValidatorCompiler(checkInput);
   // Replies are built field by field and typed by their schemas, so they are not parsed again on the way out.
   api.setSerializerCompiler(() => (reply) => JSON.stringify(reply));
