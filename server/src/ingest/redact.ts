@@ -16,7 +16,9 @@ const NO_PLACE_BEFORE =
 const FURTHER_PARTS = `(?:(?:${DASH}|の)${FIGURE}(?!${UNIT})){0,3}(?:号室?)?`;
 const LOT = `(?!(?:110|119|１１０|１１９)番(?!地))${NUMBER}番(?!${NOT_A_LOT})地?(?:${FIGURE}(?!${UNIT})|${NUMBER}(?=号))?${FURTHER_PARTS}`;
 const HYPHENATED = `(?![0０]|(?:20|２０)${DIGIT}{2}${DASH}${DIGIT}{1,2}${DASH})${FIGURE}${DASH}${FIGURE}(?!${UNIT})${FURTHER_PARTS}`;
-const BARE = `${FIGURE}(?:の${FIGURE}){0,2}号?(?=付近|地先|地内|先|で|に(?:おい|ある)|の[^0-9０-９])`;
+/** In 戸倉2225川原橋付近, a lot of three digits or more runs straight into the name of what stands there. */
+const LANDMARK = `(?<=${DIGIT}{3})(?!${UNIT}|[番号世戸棟便系形])${LETTER}{2}`;
+const BARE = `${FIGURE}(?:の${FIGURE}){0,2}号?(?=付近|周辺|地先|地内|先|で|に(?:おい|ある)|の[^0-9０-９]|${LANDMARK})`;
 
 const HOUSE_NUMBERS = new RegExp(
   [

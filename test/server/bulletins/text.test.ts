@@ -74,6 +74,20 @@ describe('the place', () => {
     ).toEqual({ address: '東京都新宿区' });
   });
 
+  test("a station's precinct is placed only where the prefecture is known", () => {
+    const placeOf = (station, prefecture) =>
+      read(`本日、${station}警察署管内で強盗事件が発生しました。`, { prefecture }).place.address;
+    expect(placeOf('川口', '埼玉県')).toBe('埼玉県川口市');
+    expect(placeOf('綾瀬', '東京都')).toBe('東京都足立区');
+    expect(placeOf('綾瀬', undefined)).toBeUndefined();
+  });
+
+  test('two sightings in one bulletin list both towns', () => {
+    const body =
+      '6月6日午後7時頃、川越市的場1丁目でサルが目撃されました。\n6月7日午前6時頃、戸田市美女木2丁目でも目撃されました。';
+    expect(read(body).place.listed).toEqual(['埼玉県川越市的場一丁目', '埼玉県戸田市美女木二丁目']);
+  });
+
   test('管内 is what the sender serves, and a bare town is looked for in all of it', () => {
     const served = ['13104', '13113'];
     expect(read('本日、管内で強盗事件が発生しました。', { served }).place.listed).toEqual([

@@ -94,6 +94,16 @@ test.each([
   ]);
 });
 
+test('a correction that cites no send time is tied to the original by the minute of the event', async () => {
+  const words =
+    '先程配信した2024年6月6日(木)午前4時10分ころ、小学生が声をかけられた事案は、正しくは新宿区戸山1丁目の誤りでした。';
+  const shown = await shownAfter([
+    ORIGINAL,
+    mail('2024-06-06 20:00:00', '発生場所に誤りがありました', words),
+  ]);
+  expect(shown).toMatchObject([{ status: 'corrected', town: '戸山一丁目' }]);
+});
+
 test('a corrected jacket is redrawn, and the trousers stay', async () => {
   const [{ avatar_spec }] = await shownAfter([
     ORIGINAL,
@@ -157,7 +167,7 @@ test('an arrest for something that was never reported closes no other incident',
 
 const ALL = [ORIGINAL, TIME_CORRECTION, PLACE_CORRECTION, WARNING, SECOND, CLOSURE];
 const contents = (rows) =>
-  rows.map(({ id, source_id, added_by, changed_by, is_news, ingested_at, ...content }) => content);
+  rows.map(({ id, source_id, added_by, changed_by, ingested_at, ...content }) => content);
 
 test('overlapping downloads give the same incidents in any order and either format', async () => {
   const expected = contents(await shownAfter(ALL));

@@ -1,14 +1,14 @@
 import type { Gazetteer } from '../../places/gazetteer';
 import type { IncidentRecord } from '../reader';
 import { redact } from '../redact';
-import { accountOf, toldIn, type Account } from './text/account';
+import { accountOf, toldIn } from './text/account';
 import { readAttributes, readPartOfDay } from './text/attributes';
-import { AREA_BANNER } from './text/boilerplate';
 import { categoryFor, titleFor, topicOf } from './text/category';
 import { leadOf } from './text/lead';
+import { scenePassage, timePassage } from './text/passages';
 import { readPlace, type Whereabouts } from './text/place';
 import { tidy, withoutDenials, withoutSpeech } from './text/sentences';
-import { mentionsTime, momentOf, readTime } from './text/time';
+import { momentOf, readTime } from './text/time';
 import { readVictim } from './text/victims';
 
 export interface ReportText extends Whereabouts {
@@ -19,7 +19,7 @@ export interface ReportText extends Whereabouts {
   certain?: boolean;
 }
 
-export type TextReading = Pick<
+type TextReading = Pick<
   IncidentRecord,
   'title' | 'summary' | 'occurredAt' | 'timePrecision' | 'place' | 'attributes'
 > & {
@@ -36,18 +36,6 @@ const WITHOUT_VICTIMS = new Set([
   'drugs',
   'adult_entertainment',
 ]);
-const INTRODUCES_LIST = /地区|地域|場所|(?:以下|下記|次)の(?:とおり|通り)/;
-
-/** The sentence that announces a list of places, and the items below it. */
-function placeList({ statements }: Account): string {
-  const start = statements.findIndex(({ field, told }) => field === null && INTRODUCES_LIST.test(told));
-  const list = start < 0 ? [] : statements.slice(start);
-  const end = list.findIndex(
-    ({ field, told }, index) =>
-      index > 0 && (field !== null || (told.endsWith('。') && !INTRODUCES_LIST.test(told))),
-  );
-  return (end < 0 ? list : list.slice(0, end)).map(({ told }) => told).join('\n');
-}
 
 /** What a report in free Japanese text says happened, when, where and to whom. */
 export function readText(report: ReportText, gazetteer: Gazetteer): TextReading {
@@ -66,14 +54,9 @@ export function readText(report: ReportText, gazetteer: Gazetteer): TextReading 
   const victim = named.noun || !topic?.rule.personal ? named : readVictim(story);
   const category = topic && categoryFor(topic, victim);
 
-  const list = placeList(account);
-  const dated = [when, lead.text, title, ...story.split('\n')].find(mentionsTime) ?? lead.text;
-  // A list may give the hour that the opening sentence leaves out. Of several hours, none stands for all.
-  const hours = `${where}\n${list}`.split('\n').filter((line) => line !== dated && mentionsTime(line));
-  const timed = hours.length === 1 ? `${dated}\n${hours.join('')}` : dated;
+  const timed = timePassage(account, lead.text, title);
   const stated = readTime(timed, publishedAt);
-  const placed = [AREA_BANNER.exec(body)?.[1], lead.text, where, list.replace(lead.text, ''), when];
-  const scene = placed.filter(Boolean).join('\n');
+  const scene = scenePassage(account, lead.text, body);
   const evidence = {
     event: `${told}\n${where}`,
     story: withoutDenials(`${told}\n${story}`),

@@ -1,5 +1,5 @@
 import { attributeGroupOf } from '@machiakari/core/attributes/groups';
-import type { AvatarSpec } from '@machiakari/core/avatars/spec';
+import type { AvatarItem, AvatarSpec } from '@machiakari/core/avatars/spec';
 import type { Gazetteer } from '../../../places/gazetteer';
 import { readDescription } from '../../descriptions/read-description';
 import type { IncidentRecord } from '../../reader';
@@ -61,13 +61,20 @@ function correctedPlace(
   return { place: placeAt(ADDS_PLACES.test(truth) ? [...new Set([...listed, ...named])] : named) };
 }
 
+/** A figure has one item in each slot, but any number of accessories. */
+function replaces(item: AvatarItem, old: AvatarItem): boolean {
+  return item.slot === 'accessory'
+    ? item.itemId.split(':')[0] === old.itemId.split(':')[0]
+    : item.slot === old.slot;
+}
+
 /** A correction of the jacket leaves the hat as it was. */
 function correctedLooks({ avatarSpec, key }: IncidentRecord, truth: string): AvatarSpec | null | undefined {
   const aboutLooks = /特徴|服装|着衣|[上下]衣|上着|髪|帽子|車両/.test(truth);
   const told =
     readDescription(truth, key) ?? (aboutLooks ? readDescription(`■不審者の特徴\n${truth}`, key) : null);
   if (!told || !avatarSpec) return told ?? avatarSpec;
-  const kept = avatarSpec.items.filter(({ slot }) => !told.items.some((item) => item.slot === slot));
+  const kept = avatarSpec.items.filter((old) => !told.items.some((item) => replaces(item, old)));
   const person = (avatarSpec.person ?? told.person) && { ...avatarSpec.person, ...told.person };
   return { ...avatarSpec, items: [...kept, ...told.items], person };
 }

@@ -35,24 +35,32 @@ export function townOf({ place }: IncidentRecord, gazetteer: Gazetteer): string 
   return found?.town ? found.name.replace(/[一二三四五六七八九十]{1,3}丁目?$/, '') : null;
 }
 
-function eventMarks(record: IncidentRecord, sender: string, days: string[], gazetteer: Gazetteer): string[] {
+/** By its town first, if it has one, and then by its category. */
+function eventMarks(
+  record: IncidentRecord,
+  sender: string,
+  days: (Date | number)[],
+  gazetteer: Gazetteer,
+): string[][] {
   const town = townOf(record, gazetteer);
-  const kinds = [`kind:${sender}:${record.category}`, ...(town ? [`town:${town}`] : [])];
-  return kinds.flatMap((kind) => days.map((day) => `${kind}:${day}`));
+  const kinds = [...(town ? [`town:${town}`] : []), `kind:${sender}:${record.category}`];
+  return kinds.map((kind) => [...new Set(days.map(jstDay))].map((day) => `${kind}:${day}`));
 }
 
 function marksSought(
   { minute, subject, standIn }: Reference,
   { sender, sentAt }: Entry,
   gazetteer: Gazetteer,
-) {
+): string[] {
   const recent = Array.from({ length: UNDATED_REACH_DAYS + 1 }, (_, ago) => sentAt.getTime() - ago * DAY_MS);
-  const sent = minute === undefined ? (subject ? recent : []) : [minute * MINUTE_MS];
-  const occurred = standIn?.occurredAt ? [standIn.occurredAt] : minute === undefined ? recent : [];
-  return [
-    ...sent.map((instant) => sentMark(sender, instant)),
-    ...(standIn ? eventMarks(standIn, sender, occurred.map(jstDay), gazetteer) : []),
-  ];
+  const sendTimes = minute === undefined ? (subject ? recent : []) : [minute * MINUTE_MS];
+  const sent = sendTimes.map((instant) => sentMark(sender, instant));
+  if (standIn?.occurredAt)
+    return sent.concat(...eventMarks(standIn, sender, [standIn.occurredAt], gazetteer));
+  // Only the narrowest marks, or the closures of a busy feed would link all of its history together.
+  const [narrowest = []] =
+    standIn && minute === undefined ? eventMarks(standIn, sender, recent, gazetteer) : [];
+  return sent.concat(narrowest);
 }
 
 /** Null for a notice. */
@@ -78,10 +86,6 @@ export function entryOf(bulletin: Bulletin, gazetteer: Gazetteer): Entry | null 
   }
   const record = recordOf(bulletin, gazetteer);
   if (!record) return null;
-  const days = new Set([jstDay(record.occurredAt ?? sentAt), jstDay(sentAt)]);
-  return {
-    ...entry,
-    record,
-    offers: [`key:${key}`, ...offers, ...eventMarks(record, sender, [...days], gazetteer)],
-  };
+  const marks = eventMarks(record, sender, [record.occurredAt ?? sentAt, sentAt], gazetteer);
+  return { ...entry, record, offers: offers.concat(`key:${key}`, ...marks) };
 }

@@ -38,6 +38,10 @@ function eventGrade(
   if (state === 'resolved' && original.category === 'fraud' && original.timePrecision === 'day')
     return GRADES.none;
   const sameKind = told.category === original.category;
+  // A correction of the place names the new town, and only the very minute of the event ties it to the original.
+  const sameMinute =
+    told.timePrecision === 'minute' && told.occurredAt?.getTime() === original.occurredAt?.getTime();
+  if (state === 'corrected' && sameKind && sameMinute) return GRADES.sameTown;
   const [town, originalTown] = [townOf(told, gazetteer), townOf(original, gazetteer)];
   if (!town || !originalTown) {
     const [area, originalArea] = [told, original].map(
@@ -78,7 +82,7 @@ function gradeOf(
   return minute === undefined || sameEvent ? grade : GRADES.none;
 }
 
-export interface Match {
+interface Match {
   original: Entry | undefined;
   /** All that could be meant. Any of them may have been taken for the original before the others were known. */
   rivals: Entry[];

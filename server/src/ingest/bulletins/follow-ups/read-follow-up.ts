@@ -77,9 +77,11 @@ function sendTimeIn(words: string, { publishedAt }: Bulletin): Date | null {
 function citing(sentAt: Date, original: Bulletin, gazetteer: Gazetteer): Reference {
   const minute = Math.floor(sentAt.getTime() / MINUTE_MS);
   const key = `cited:${fingerprint(original.sender)}:${minute}`;
+  // The end of the cited minute: the store lets a quiet record alert once an earlier one takes its place.
+  const publishedAt = new Date((minute + 1) * MINUTE_MS - 1);
   const standIn = isCampaign(original.title)
     ? null
-    : recordOf({ ...original, key, publishedAt: sentAt, certain: true }, gazetteer);
+    : recordOf({ ...original, key, publishedAt, certain: true }, gazetteer);
   return { minute, standIn };
 }
 

@@ -66,7 +66,7 @@ export const MENTIONS_EARLIER =
 
 /** From here on, a closure quotes the bulletins that it closes. */
 export const QUOTES_BEGIN =
-  /^本件の事案に関して配信|^◎?[=-]{6,}$|^<配信日時|^[-(【< ]{0,8}(?:以下、?)?(?:元の|前回の?|当初の)(?:メール|配信|内容)/m;
+  /(?:本件の|この)事案に関して配信|^◎?[=-]{6,}$|^<配信日時|^[-(【< ]{0,8}(?:以下、?)?(?:元の|前回の?|当初の)(?:メール|配信|内容)/m;
 export const QUOTE_BORDER = /^◎?[=-]{6,}$/m;
 export const QUOTE_HEADER = /^<?配信日時:([^\n>]{1,50})>?$/m;
 

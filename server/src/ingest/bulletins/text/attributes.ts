@@ -51,7 +51,7 @@ function isFraudAct(attribute: Attribute): boolean {
   return attribute.startsWith('fraud') || attribute.startsWith('fake');
 }
 
-export interface Evidence {
+interface Evidence {
   /** The sentences that say what happened, where and when. */
   event: string;
   /** Those, and the rest of the story. */

@@ -3,7 +3,7 @@ import { isGeneralRemark } from './notices';
 import { withoutDenials } from './sentences';
 import { readVictim, type Victim } from './victims';
 
-export interface Topic {
+interface Topic {
   rule: CategoryRule;
   words: string;
 }

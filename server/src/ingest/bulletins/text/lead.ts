@@ -3,7 +3,7 @@ import { topicOf } from './category';
 import { bearingOf, isCampaign } from './notices';
 import { mentionsTime } from './time';
 
-export interface Lead {
+interface Lead {
   /** The sentence that says what happened, or else the best that the text has. */
   text: string;
   /** False for a campaign, a tally or general advice. */

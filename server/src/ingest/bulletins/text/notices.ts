@@ -1,5 +1,4 @@
 import { anyOf } from './patterns';
-import { mentionsTime } from './time';
 
 /** A predicate that reports something as having happened, or as going on now. */
 export const HAPPENED = anyOf(
@@ -23,7 +22,7 @@ const TREND =
   /多発|増加|増え|急増|(?<!連)続発|頻発|傾向|多く(?:なって|発生|確認|寄せ)|後を絶|横行|昨今|近年|依然|毎日|(?:詐欺|被害)[がも](?:多数|複数)?発生して/;
 /** What a trick is, and what may yet happen. */
 const EXPLANATION = /手口です|とは、|(?:恐れ|おそれ|虞|場合|こと)[がも]あります|予想され/;
-const ELSEWHERE = /全国|各地|首都圏|関東|[都道府県]内(?:で|に|の)/;
+const ELSEWHERE = /全国|各地|首都圏|関東|近県|[都道府県]内(?:で|に|の)/;
 
 const CAMPAIGN = anyOf(
   /キャンペーン|イベント|(?:安全|防犯|予防|防止)(?:運動|週間|月間|の?日)|強化(?:期間|月間|週間)/,

@@ -5,13 +5,13 @@ import { readClockTime, type ClockTime } from '../../tables/clock-times';
 import { readYear } from '../../tables/dates';
 
 /** A day and a time of day, either of which a text may leave out. */
-export interface StatedTime {
+interface StatedTime {
   /** The day's first instant. */
   day: number | null;
   clock: ClockTime | null;
 }
 
-export interface Moment {
+interface Moment {
   occurredAt: Date | null;
   timePrecision: TimePrecision;
 }
