@@ -21,8 +21,8 @@ export type MapColours = typeof light;
 const dark: MapColours = {
   land: '#24241F',
   townTints: ['#24241F', '#282822', '#21211D', '#292720', '#252721'],
-  sea: '#121C20',
-  shore: '#213036',
+  sea: '#0E171B',
+  shore: '#2C3E45',
   border: '#66604E',
   railway: '#6A6655',
   station: '#24241F',

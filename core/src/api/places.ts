@@ -1,8 +1,9 @@
 import { z } from 'zod';
 import { LANGUAGES } from '../language';
+import { LIMITS } from '../limits';
 import { latSchema, lngSchema, numeric, optionalParam } from './common';
 
-export const PLACE_KINDS = ['prefecture', 'municipality', 'town', 'station', 'school', 'postcode'] as const;
+const PLACE_KINDS = ['prefecture', 'municipality', 'town', 'station', 'school', 'postcode'] as const;
 
 export const placeSchema = z.object({
   name: z.string(),
@@ -18,15 +19,14 @@ export const placeSchema = z.object({
 });
 export type Place = z.infer<typeof placeSchema>;
 
-export const PLACE_SEARCH_LIMITS = { typedLength: 200, candidates: { usual: 10, most: 500 } } as const;
-
-const { typedLength, candidates } = PLACE_SEARCH_LIMITS;
+const LONGEST_SEARCH = 200;
+const USUAL_CANDIDATES = 10;
 
 export const geocodeQuerySchema = z.object({
-  q: z.string().max(typedLength),
+  q: z.string().max(LONGEST_SEARCH),
   lat: optionalParam(numeric(latSchema)).describe('With lng, ranks places near this point higher'),
   lng: optionalParam(numeric(lngSchema)),
-  limit: numeric(z.number().int().min(1).max(candidates.most)).default(candidates.usual),
+  limit: numeric(z.number().int().min(1).max(LIMITS.pageSize.most)).default(USUAL_CANDIDATES),
 });
 
 export const reverseGeocodeQuerySchema = z.object({ lat: numeric(latSchema), lng: numeric(lngSchema) });

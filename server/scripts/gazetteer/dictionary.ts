@@ -25,8 +25,12 @@ export function readingsOf(name: string): string[] {
   return [...new Set(words.map(({ kana }) => kana))];
 }
 
+/** Hokkaido's grid reads better with digits: Nagayama 6-jo, not Nagayamarokujo. */
+const GRID_NAME = /.[一二三四五六七八九十][条線]/;
+const plainPlaces = places.filter(({ name }) => !GRID_NAME.test(name));
+
 /** Only names with one usual reading: a name left in Japanese is better than a wrong one. */
-export const readings: Bundles['readings'] = [...groupBy(places, ({ name }) => name)]
+export const readings: Bundles['readings'] = [...groupBy(plainPlaces, ({ name }) => name)]
   .flatMap(([name, [first, ...others]]): Bundles['readings'] =>
     first && others.every(({ kana, cost }) => kana === first.kana || cost - first.cost >= CLEARLY_RARER)
       ? [[name, first.kana]]

@@ -27,6 +27,8 @@ const SUFFIX_KANA: Record<string, RegExp> = {
   村: /(そん|むら)$/,
 };
 
+const RANKS: Record<string, string> = { 町: ' Town', 村: ' Village' };
+
 /** Kana does not show where a long vowel ends and the next word begins. */
 const IRREGULAR_LABELS: Record<string, string> = {
   真岡市: 'Moka',
@@ -46,6 +48,7 @@ const byCode = lazy(() => {
     const suffix = SUFFIX_KANA[name.slice(-1)];
     const stem = suffix ? { name: name.slice(0, -1), kana: kana.replace(suffix, '') } : { name, kana };
     const label = (IRREGULAR_LABELS[name] ?? capitalise(romanise(stem.kana))) + (city ? ' Ward' : '');
+    const rank = RANKS[name.slice(-1)] ?? (label === parent?.label ? ' City' : '');
     const area: Area = {
       ...row,
       parent,
@@ -54,7 +57,7 @@ const byCode = lazy(() => {
       municipalityName: parent ? (parent.municipalityName ?? '') + name : null,
       stem,
       label,
-      nameEn: parent ? `${label === parent.label ? `${label} City` : label}, ${parent.nameEn}` : label,
+      nameEn: parent ? `${label}${rank}, ${parent.nameEn}` : label,
     };
     parent?.children.push(area);
     areas.set(code, area);

@@ -28,6 +28,7 @@ export interface BundledStation extends LatLng {
 export interface Bundles {
   areas: BundledArea[];
   stations: BundledStation[];
+  /** A tower's postcodes, one for each floor, are listed as the five digits that they share. */
   postcodes: [postcode: string, municipalityCode: string, town: string][];
   /** Kana for the parts that place names are made of. */
   readings: [name: string, kana: string][];

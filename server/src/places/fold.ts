@@ -7,7 +7,8 @@ const VARIANT_GROUPS = `
   薮藪籔 鴬鶯 鯵鰺 篭籠 壷壺 槙槇 竃竈釜 蛎蠣 潅灌 祢禰 芦蘆 砺礪 諌諫 頚頸 梼檮 侭儘 尭堯 靭靱 桝枡 峰峯 富冨
   辺邊邉 斉斎齊齋 徳德 柳栁 桑桒 吉𠮷 宝寶寳 万萬 栄榮 寿壽 豊豐 蔵藏 関關 円圓 会會 学學 真眞 当當
   塩鹽 県縣 与與 来來 弥彌 穂穗 瀬瀨 黒黑 横橫 緑綠 青靑 清淸 亀龜 鴎鷗 麹麴 蝉蟬 莱萊 蝋蠟 繋繫 巌巖 荘莊
-  磯礒 渓溪 渋澁 浅淺 将將 駅驛 鉄鐵 稲稻 楽樂 観觀 総總 伝傳 仏佛 礼禮`;
+  磯礒 渓溪 渋澁 浅淺 将將 駅驛 鉄鐵 稲稻 楽樂 観觀 総總 伝傳 仏佛 礼禮 萌萠 治冶 己巳 坂阪 鍛鍜 祇祗
+  餅餠 団團 縄繩 麩麸 祓秡 薬藥 弁辨 蓑簑 櫟檪 実實 応應 船舩 岳嶽 挟挾 刈苅 梁簗 一壱`;
 
 const VARIANTS = new Map(
   VARIANT_GROUPS.trim()
@@ -21,6 +22,7 @@ for (let code = HIRAGANA.first; code <= HIRAGANA.last; code++) {
 }
 
 const KANJI_NUMBERS = Array.from({ length: 100 }, (_, number) => number2kanji(number));
+const NUMBERS_BY_KANJI = new Map(KANJI_NUMBERS.map((kanji, number) => [kanji, number]));
 const PIECE = /[0-9０-９]+|大字|.[\u3099\u309aﾞﾟ]?/suy;
 const SILENT = /^(?:大?字|[\s\p{Variation_Selector}])/u;
 const SMALL_NUMBER = /^\d\d?$/;
@@ -31,6 +33,11 @@ export interface Folded {
   key: string;
   /** Where each character of the key stands in the text, and then the text's length. */
   offsets: number[];
+}
+
+/** Reads a number under 100, in digits or kanji. NaN for anything else. */
+export function smallNumber(text: string): number {
+  return SMALL_NUMBER.test(text) ? Number(text) : (NUMBERS_BY_KANJI.get(text) ?? NaN);
 }
 
 function isPlainKanji(character: string): boolean {
@@ -44,8 +51,8 @@ function foldPiece(piece: string): string {
 }
 
 /**
- * Evens out width, kana, variant kanji and numerals (北５条 becomes 北五条), and drops spaces, 大字 and 字
- * (though not from 十字 or 大文字).
+ * Evens out width, kana, variant kanji and numerals (北５条 becomes 北五条), and drops spaces, the り of
+ * 通り, 大字 and 字 (though not from 十字 or 大文字).
  */
 export function fold(text: string): Folded {
   let key = '';
@@ -57,7 +64,7 @@ export function fold(text: string): Folded {
     else {
       PIECE.lastIndex = at;
       piece = PIECE.exec(text)?.[0] ?? piece;
-      key += foldPiece(piece);
+      if (piece !== 'り' || !key.endsWith('通')) key += foldPiece(piece);
     }
     while (offsets.length < key.length) offsets.push(at);
     at += piece.length;

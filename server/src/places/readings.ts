@@ -1,8 +1,8 @@
-import { kanji2number } from '@geolonia/japanese-numeral';
 import { isKana } from 'wanakana';
+import { smallNumber } from './fold';
 
 /** The kana of a whole name, if it is known. */
-export type Dictionary = (name: string) => string | undefined;
+type Dictionary = (name: string) => string | undefined;
 
 /** Reads "北:きた 南:みなみ". */
 export const pairs = (text: string) =>
@@ -20,7 +20,7 @@ const COUNTERS = pairs('条:-jo 線:-sen 号:-go 丁目:-chome');
 function readPart(part: string, isFirst: boolean, dictionary: Dictionary): string | undefined {
   const [, ordinal, number = '', counter = ''] = NUMBERED.exec(part) ?? [];
   if (ordinal || counter)
-    return `${ordinal ? 'no. ' : ''}${Number(number) || kanji2number(number)}${COUNTERS.get(counter) ?? ''}`;
+    return `${ordinal ? 'no. ' : ''}${smallNumber(number)}${COUNTERS.get(counter) ?? ''}`;
   if (part.length === 1) return (isFirst ? BEFORE : AFTER).get(part) ?? (isKana(part) ? part : undefined);
   return dictionary(part) ?? (isKana(part) || /^[A-Z\d]+$/.test(part) ? part : undefined);
 }

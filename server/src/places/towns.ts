@@ -1,7 +1,7 @@
-import { kanji2number } from '@geolonia/japanese-numeral';
 import type { Place } from '@machiakari/core/api/places';
 import { haversineKm, type LatLng } from '@machiakari/core/geo';
 import type { Area } from './areas';
+import { smallNumber } from './fold';
 import { meanOf } from './points';
 
 /** A named point: a whole town, one of its 丁目, or one of its hamlets (小字). */
@@ -42,7 +42,7 @@ export function gatherTowns(area: Area, rows: TownRow[]): { towns: Town[]; spots
   for (const [fullName, hamlet, romaji, lat, lng] of rows) {
     const [, stem = '', ending = '', number] = BLOCK.exec(hamlet || fullName) ?? [];
     // A hamlet called 二丁目 is its town's second. A town called 大字二丁目 is nobody's.
-    const block = number && (hamlet ? !stem : !/^(?:大?字)?$/.test(stem)) ? kanji2number(number) : 0;
+    const block = number && (hamlet ? !stem : !/^(?:大?字)?$/.test(stem)) ? smallNumber(number) : 0;
     const name = block && stem ? stem : fullName;
     let town = towns.get(name);
     if (!town) towns.set(name, (town = { area, name, romaji: '', own: [], parts: [] }));
@@ -60,6 +60,8 @@ export function gatherTowns(area: Area, rows: TownRow[]): { towns: Town[]; spots
     (lat === null ? unsurveyed : spots).push(spot);
   }
   spots.forEach(joinTown);
+  // 大字的場 comes without a reading, but 的場一丁目 has one.
+  for (const town of towns.values()) town.romaji ||= towns.get(everydayName(town))?.romaji ?? '';
   const surveyed = [...towns.values()].filter(hasSpots);
   unsurveyed.flatMap((spot) => withParentsPoint(spot, surveyed)).forEach(joinTown);
   return { towns: [...towns.values()].filter(hasSpots), spots };

@@ -1,4 +1,4 @@
-import { kanji2number } from '@geolonia/japanese-numeral';
+import { smallNumber } from '../fold';
 
 const KANJI_NUMBER = '[〇一二三四五六七八九十百千]+';
 const DASH = '[-‐‑‒–—―−─━ーの]';
@@ -17,7 +17,7 @@ const AFTER_A_NAME = new RegExp(
       '[大小]?字|地[内先区域]|[付附]近|周辺|界隈|一[帯円]|方面|路上|[市区町村都道府県国]道|無?番地|番外地|官有|在住|居住|全域|及び|又は',
       '[内先他等](?!\\p{sc=Han})',
       // の joins the parts of many names, such as 中の島 and 緑の丘.
-      'の(?!\\p{sc=Han}?[町丘台森里島宮内原沢杜郷浦谷口](?!\\p{sc=Han}))(?![ぁ-ん]{2,}[町丘台野\\d])',
+      'の(?!\\p{sc=Han}{1,5}町)(?!\\p{sc=Han}?[町丘台森里島宮内原沢杜郷浦谷口](?!\\p{sc=Han}))(?![ぁ-ん]{2,}[町丘台野\\d])',
       '[でにをへとやはも](?![ぁ-ん]*[町丘台野])|から|まで|および|など|あたり|ほか',
     ].join('|') +
     ')',
@@ -52,8 +52,7 @@ interface StatedBlock {
 
 /** The 丁目 that the text after a town's name may state: 2丁目, 三丁, 2-8-1. A 番地 is none. */
 export function statedBlock(following: string): StatedBlock | undefined {
-  const [all, digits, counter, thirdNumber] = BLOCK.exec(following) ?? [];
-  if (!all || !digits || digits.length > 3 || /[〇百千]|十.?十/.test(digits)) return undefined;
-  const number = /\d/.test(digits) ? Number(digits) : kanji2number(digits);
-  return { number, length: all.length, sure: Boolean(counter ?? thirdNumber) };
+  const [all = '', digits = '', counter, thirdNumber] = BLOCK.exec(following) ?? [];
+  const number = smallNumber(digits);
+  return number ? { number, length: all.length, sure: Boolean(counter ?? thirdNumber) } : undefined;
 }

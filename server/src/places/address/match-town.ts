@@ -68,7 +68,7 @@ export function matchBlock(towns: readonly Town[], rest: string): { spots: Spot[
   if (stated.sure || towns.every(({ own }) => own.length === 0)) {
     for (const { parts } of towns)
       for (const spot of parts) {
-        if (spot.block !== stated.number || spot.block === 0) continue;
+        if (spot.block !== stated.number) continue;
         if (half && spot.part.endsWith(half)) return { spots: [spot], length: stated.length + 1 };
         if (!/[北南]$/.test(spot.part)) spots.push(spot);
       }

@@ -7,7 +7,7 @@ import type { FileSource } from '../../ingest/files/open-file';
 import { OperatorError } from '../../operator-error';
 import { isTownHeader, readPlaces, type PlaceFile, type PlaceRow } from './read-places';
 
-export interface GazetteerImport {
+interface GazetteerImport {
   towns: number;
   schools: number;
   /** Of those, how many were new or different. */

@@ -6,7 +6,7 @@ import type { Holdings } from '../holdings';
 import { landmarkLabel, type Landmark, type Landmarks } from '../landmarks';
 import { midmost } from '../points';
 import { everydayName, wholeOf, type Spot } from '../towns';
-import { DEEPEST_ZOOM, EXTENT, FROM_ZOOM, project, tileBox, type Tile } from './tile';
+import { DEEPEST_ZOOM, EXTENT, FROM_ZOOM, HUB_LINES, project, tileBox, type Tile } from './tile';
 
 export type LabelKind = 'prefecture' | 'municipality' | 'station' | 'town' | 'block' | 'school';
 
@@ -36,7 +36,7 @@ function areaLabel(area: Area): Label {
 
 function stationLabel(station: Landmark): Label {
   const { name, lines } = station;
-  const from = FROM_ZOOM.stations + (lines >= 4 ? 0 : lines >= 2 ? 1 : 2);
+  const from = FROM_ZOOM.stations + (lines >= HUB_LINES ? 0 : 1);
   const en = landmarkLabel(station).replace(/Station$/, 'Sta.');
   return { kind: 'station', at: station, ja: name, en, from, rank: -lines };
 }

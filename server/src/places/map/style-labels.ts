@@ -6,6 +6,7 @@ import type {
   SymbolLayerSpecification,
 } from '@maplibre/maplibre-gl-style-spec';
 import type { LabelKind } from './labels';
+import { HUB_LINES } from './tile';
 
 export const SOURCE = 'base';
 
@@ -13,8 +14,9 @@ const FONTS = ['Hiragino Sans', 'BIZ UDPGothic', 'Noto Sans CJK JP', 'Meiryo'];
 /** MapLibre takes the weight from the first name in the list, whether or not there is such a font. */
 const BOLD_FONTS = ['Hiragino Sans Bold', ...FONTS];
 const BLOCKS_FROM_ZOOM = 14;
-/** A station's rank is minus the number of its lines. */
-const IS_HUB: ExpressionSpecification = ['<=', ['get', 'rank'], -3];
+/** A rank is minus a station's lines, or minus a city's population. */
+const IS_HUB: ExpressionSpecification = ['<=', ['get', 'rank'], -HUB_LINES];
+const IS_LARGE_CITY: ExpressionSpecification = ['<=', ['get', 'rank'], -500_000];
 
 /** A value that changes smoothly: zoom, value, zoom, value… */
 export function byZoom(...stops: number[]): ExpressionSpecification {
@@ -82,7 +84,9 @@ export function labelLayers(colours: MapColours, language: Language): LayerSpeci
     {
       ...pointsOf('municipality', 'municipalities'),
       ...text(colours.areaText, {
-        'text-size': byZoom(7, 12, 12, 16),
+        'text-font': ['case', IS_LARGE_CITY, ['literal', BOLD_FONTS], ['literal', FONTS]],
+        'text-size': byZoom(8, 12, 12, 16),
+        'text-padding': byZoom(8, 20, 10, 6),
         'text-variable-anchor': ['center', 'bottom', 'top'],
         'text-radial-offset': byZoom(8, 0, 10, 1.2),
       }),

@@ -16,6 +16,9 @@ export const FROM_ZOOM = {
   towns: 12,
 } as const;
 
+/** A station with this many lines is named sooner, and in bold. */
+export const HUB_LINES = 3;
+
 export interface Tile {
   z: number;
   x: number;

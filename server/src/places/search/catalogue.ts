@@ -21,6 +21,8 @@ export interface Entry {
   target: Findable;
 }
 
+const JOINING_KANA = /(?<=\p{sc=Han})[ツケノ](?=\p{sc=Han})/gu;
+
 /** A name and its stem, as written and as it sounds. */
 export function areaKeys({ name, kana, stem }: Area): [key: string, stem: string][] {
   return [
@@ -53,8 +55,10 @@ export function compileCatalogue(holdings: Holdings, landmarks: Landmarks) {
   function addLandmark(landmark: Landmark) {
     const { kind, area, stem, suffix, readings, lines } = landmark;
     const weight = size(area) + (kind === 'station' ? 28 + 2 * Math.min(lines, 11) : 8);
-    const writtenStem = foldName(stem);
-    add(writtenStem + suffix.ja, writtenStem, weight, area, landmark);
+    const folded = foldName(stem);
+    // People write 四谷 for 四ツ谷, and お茶の水 for 御茶ノ水.
+    for (const spelling of new Set([folded, folded.replace(JOINING_KANA, ''), folded.replace(/^御/, 'オ')]))
+      add(spelling + suffix.ja, spelling, weight, area, landmark);
     for (const [rank, reading] of readings.entries()) {
       const sound = soundOf(reading.toLowerCase());
       add(sound + suffix.romaji, sound, rank === 0 ? weight : weight - 20, area, landmark);
@@ -70,7 +74,14 @@ export function compileCatalogue(holdings: Holdings, landmarks: Landmarks) {
           for (const key of [foldName(town.name), soundOf(romajiOfTown(town))])
             add(key, key, weight, area, spot);
       }
-      holdings.schoolsIn(area).map(landmarks.school).forEach(addLandmark);
+      // A university has a row for each of its sites.
+      const schools = new Map(
+        holdings
+          .schoolsIn(area)
+          .toReversed()
+          .map((school) => [school.name, school]),
+      );
+      for (const school of schools.values()) addLandmark(landmarks.school(school));
       yield;
     }
     landmarks.stations().forEach(addLandmark);

@@ -9,7 +9,7 @@ import { soundOf } from '../romaji';
 import { areaKeys } from './catalogue';
 
 /** One way to understand what was typed: the start of a name, and the areas named around it. */
-export interface Sense {
+interface Sense {
   key: string;
   /** The place lies in one of these. Undefined if no area was named. */
   scope: readonly Area[] | undefined;

@@ -23,9 +23,18 @@ interface Hit {
 }
 
 /** What is added to an entry's weight. */
-const BONUS = { wholeName: 30, wholeSuffix: 10, statedBlock: 25, nextDoor: 24, readInParts: -22 };
+const BONUS = {
+  wholeName: 30,
+  wholeSuffix: 10,
+  statedBlock: 6,
+  noSuchBlock: -15,
+  nextDoor: 24,
+  readInParts: -22,
+};
 /** At this distance a place gets half the bonus of one next door. */
 const NEARBY_KM = 25;
+/** The last of several words, or the katakana that ends a name such as 六本木ヒルズ. */
+const LAST_WORD = /(?<=[ ,、])[^ ,、]*$|(?<=\p{sc=Han}{2})[ァ-ー]+$/u;
 
 export function createSearch(holdings: Holdings, landmarks: Landmarks) {
   const catalogue = compileCatalogue(holdings, landmarks);
@@ -59,7 +68,9 @@ export function createSearch(holdings: Holdings, landmarks: Landmarks) {
     return (split ? matches(split.names) : []).flatMap(({ target, score, isWhole }) => {
       if (!split || !isWhole || !('town' in target)) return [];
       const [block] = matchBlock([target.town], split.numbers).spots;
-      return block ? { target: block, score: score + BONUS.statedBlock } : { target, score };
+      return block
+        ? { target: block, score: score + BONUS.statedBlock }
+        : { target, score: score + BONUS.noSuchBlock };
     });
   }
 
@@ -94,7 +105,7 @@ export function createSearch(holdings: Holdings, landmarks: Landmarks) {
     // What is left is an address with more in it than names, or a last word that is not finished.
     const located = locate(holdings, typed, []);
     if (located?.town) return [located];
-    const shorter = ranked(typed.replace(/[^ ,、]*$/, ''), options);
+    const shorter = ranked(typed.replace(LAST_WORD, ''), options);
     return shorter.length > 0 || !located ? shorter : [located];
   }
 
