@@ -8,7 +8,7 @@ import { readBulletins } from './read-bulletins';
 import { tidy } from './text/sentences';
 import { municipalitiesServedBy } from './tokyo-stations';
 
-const TOKYO_SOURCE_NAME = '警視庁 メールけいしちょう';
+export const TOKYO_SOURCE_NAME = '警視庁 メールけいしちょう';
 
 /** The ledger indexes senders, and an index entry has a limit. */
 const LONGEST_SENDER = 100;

@@ -5,6 +5,7 @@ import { redact } from '../../redact';
 import { fingerprint, recordOf, type Bulletin } from '../bulletin';
 import { accountOf, toldIn } from '../text/account';
 import { isCampaign } from '../text/notices';
+import { anyOf } from '../text/patterns';
 import { tidy } from '../text/sentences';
 import { momentOf, readTime } from '../text/time';
 import {
@@ -40,11 +41,8 @@ export interface FollowUp {
 }
 
 /** Spares most bulletins a second reading. */
-const MAY_FOLLOW_UP = new RegExp(
-  STATE_WORDINGS.flatMap(({ subject, body, ofEarlier }) => [subject, body, ofEarlier])
-    .flatMap((pattern) => pattern?.source ?? [])
-    .join('|'),
-  'm',
+const MAY_FOLLOW_UP = anyOf(
+  ...STATE_WORDINGS.flatMap(({ body, ofEarlier }) => [body ?? [], ofEarlier ?? []].flat()),
 );
 
 function stateOf(subject: string, told: string): FollowUpState | undefined {
@@ -99,9 +97,11 @@ function quotedReferences(quotes: string, bulletin: Bulletin, gazetteer: Gazette
 
 /** Null if the bulletin follows nothing up. */
 export function readFollowUp(bulletin: Bulletin, gazetteer: Gazetteer): FollowUp | null {
-  const [subject, body] = [tidy(bulletin.title), tidy(bulletin.body)];
-  if (!MAY_FOLLOW_UP.test(`${subject}\n${body}`)) return null;
+  const subject = tidy(bulletin.title);
+  const isTagged = STATE_WORDINGS.some((wording) => wording.subject.test(subject));
+  if (!isTagged && !MAY_FOLLOW_UP.test(bulletin.body)) return null;
 
+  const body = tidy(bulletin.body);
   const quotesAt = body.search(QUOTES_BEGIN);
   const own = quotesAt > 0 ? body.slice(0, quotesAt) : body;
   const account = accountOf(own);
