@@ -1,6 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
-import { useEffect, useEffectEvent } from 'react';
-import { useMemberParts, useParts } from '@/context/PartsContext';
+import { useEffect } from 'react';
+import { useMemberParts } from '@/context/PartsContext';
 import type { Jpeg, PhotoOrigin } from '@/types/photos';
 
 export interface PhotoPicking {
@@ -11,16 +11,16 @@ export interface PhotoPicking {
 
 export function usePhotoPicking(onPicked: (jpeg: Jpeg) => void): PhotoPicking {
   const { photos } = useMemberParts();
-  const { reportError } = useParts();
   const { mutate, isPending, isError, data } = useMutation({
     mutationFn: (origin: PhotoOrigin) => photos.pick(origin),
     onSuccess: (picked) => typeof picked === 'object' && onPicked(picked.jpeg),
   });
 
-  const takeRecovered = useEffectEvent((jpeg: Jpeg | null) => jpeg && onPicked(jpeg));
-  useEffect(() => {
-    photos.recover().then((jpeg) => takeRecovered(jpeg), reportError);
-  }, [photos, reportError]);
+  const { mutate: recover } = useMutation({
+    mutationFn: () => photos.recover(),
+    onSuccess: (jpeg) => jpeg && onPicked(jpeg),
+  });
+  useEffect(() => recover(), [recover]);
 
   return { pick: mutate, busy: isPending, trouble: isError ? 'failed' : data === 'denied' ? data : null };
 }

@@ -1,7 +1,7 @@
 import { LIMITS } from '@machiakari/core/limits';
 import { useMutation } from '@tanstack/react-query';
 import { router } from 'expo-router';
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect } from 'react';
 import { myPostWords } from '@/constants/i18n/my-posts';
 import { useConnection } from '@/context/ConnectionContext';
 import { useMemberParts } from '@/context/PartsContext';
@@ -26,19 +26,22 @@ export function usePostSending(): void {
   const showToast = useShowToast();
   const words = useWords(myPostWords);
 
-  // An attempt carries its author with it, since someone else may have signed in by the time that it ends.
-  const signedIn = { id: member?.id, http, changeQueue };
   const { mutate, status } = useMutation({
-    async mutationFn({ post, author }: { post: QueuedPost; author: typeof signedIn }) {
-      const outcome = await attemptDelivery({ http: author.http, photos }, post, failureText);
+    async mutationFn(post: QueuedPost) {
+      const outcome = await attemptDelivery({ http, photos }, post, failureText);
       const setback = typeof outcome === 'string' ? undefined : outcome;
       // In this order, a post is never missing from My Posts on its way from the queue to the server's list.
       if (!setback) await refreshPosts();
-      await author.changeQueue((queue) => queue.settle(post, setback));
-      return { sent: outcome === 'sent', failure: setback?.state === 'failed' && setback.failure };
+      await changeQueue((queue) => queue.settle(post, setback));
+      return {
+        authorId: member?.id,
+        sent: outcome === 'sent',
+        failure: setback?.state === 'failed' && setback.failure,
+      };
     },
-    onSuccess({ sent, failure }, { author }) {
-      if (author.id !== member?.id) return;
+    onSuccess({ authorId, sent, failure }) {
+      // Someone else may have signed in during a long upload.
+      if (authorId !== member?.id) return;
       if (sent) showToast({ text: words.sent });
       if (!failure) return;
       showToast({
@@ -47,14 +50,13 @@ export function usePostSending(): void {
       });
     },
   });
-  const send = useEffectEvent((post: QueuedPost) => mutate({ post, author: signedIn }));
 
   const [next] = queued.filter(({ state }) => state !== 'failed').sort((a, b) => a.dueAt - b.dueAt);
   useEffect(() => {
     if (!next || offline || status === 'pending') return;
     // After an error the outcome was not stored, as on a full disk, and the same post is due still.
     const pause = status === 'error' ? Infinity : Math.max(0, next.dueAt - Date.now());
-    const timer = setTimeout(() => send(next), Math.min(pause, LONGEST_PAUSE_MS));
+    const timer = setTimeout(() => mutate(next), Math.min(pause, LONGEST_PAUSE_MS));
     return () => clearTimeout(timer);
-  }, [next, offline, status]);
+  }, [next, offline, status, mutate]);
 }

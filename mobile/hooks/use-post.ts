@@ -1,6 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import { useSession } from '@/context/SessionContext';
-import { fetchPost, isGone } from '@/services/posts';
+import { isGone } from '@/services/http';
+import { fetchPost } from '@/services/posts';
 import { usePostsKey } from './use-posts-key';
 
 /** One post, asked for afresh at each opening. Once it is gone, what was loaded earlier is not shown either. */

@@ -10,7 +10,7 @@ import {
 import { SECOND_MS } from '@machiakari/core/time';
 import type { PhotoSource } from '@/types/photos';
 import type { AnyPhoto } from '@/types/posts';
-import { isRefused, type Http } from './http';
+import { unlessGone, type Http } from './http';
 
 export async function fetchPosts(http: Http, params: Partial<PostListQuery>, signal: AbortSignal) {
   return (await http.get<Page<Post>>('/posts', { params, signal })).data;
@@ -81,14 +81,4 @@ export async function fetchBlocks(http: Http, cursor: string | undefined, signal
 
 export async function sendUnblock(http: Http, id: string): Promise<void> {
   await http.delete(`/me/blocks/${id}`).catch(unlessGone);
-}
-
-/** Whether the server says that the thing asked for is not there, or no longer. */
-export function isGone(error: unknown): boolean {
-  return isRefused(error) && (error.status === 404 || error.status === 410);
-}
-
-/** What is already gone, perhaps by a request whose reply was lost, needs no deleting. */
-function unlessGone(error: unknown): void {
-  if (!isGone(error)) throw error;
 }

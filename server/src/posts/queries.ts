@@ -7,7 +7,6 @@ import { isInsider } from '@machiakari/core/rules/posts';
 import { sql, type RawBuilder } from 'kysely';
 import { z } from 'zod';
 import { readCursor, toPage } from '../db/paging';
-import { boxOf } from '../incidents/filter';
 import type { Services } from '../services';
 import { presentPost, selectPosts } from './rows';
 
@@ -52,7 +51,10 @@ export function listMapPosts(
 ): Promise<Page<Post>> {
   const { start } = periodOf(query, services.clock());
   const conditions = [onMapOf(viewer)];
-  if (query.bbox) conditions.push(sql`point(lng, lat) <@ ${boxOf(query.bbox)}`);
+  if (query.bbox) {
+    const [west, south, east, north] = query.bbox;
+    conditions.push(sql`lat between ${south} and ${north} and lng between ${west} and ${east}`);
+  }
   if (start) conditions.push(sql`created_at >= ${start}`);
   return pageOfPosts(services, viewer, conditions, query);
 }

@@ -88,6 +88,13 @@ test.each([
   expect(await listedIds(author, '/me/posts')).toEqual([]);
 });
 
+test('uploads are rationed by the day, refused ones included', async () => {
+  const photo = Buffer.from('not a picture');
+  const codes = [];
+  for (let sent = 0; sent < 201; sent++) codes.push((await submitPost(author, { photo })).body.code);
+  expect(codes).toEqual([...Array(200).fill('not_a_photo'), 'daily_limit']);
+});
+
 test('an edit with an unreadable photo changes nothing', async () => {
   const post = await addPost(author);
   const reply = await author.put(`/posts/${post.id}`, formOf({ type: 'sign', photo: Buffer.from('?') }));

@@ -17,7 +17,8 @@ create table posts (
   created_at timestamptz(3) not null,
   updated_at timestamptz(3) not null
 );
-create index posts_by_place on posts using gist (point(lng, lat)) where status = 'visible';
+-- A B-tree, because the planner guesses the same count for every box of a GiST, and would use it for all of Japan.
+create index posts_by_place on posts (lat, lng) where status = 'visible';
 create index posts_by_date on posts (created_at, id) where status = 'visible';
 create index posts_by_author on posts (user_id, created_at, id);
 create index posts_in_queue on posts (status, queue_order, id) where queue_order is not null;
