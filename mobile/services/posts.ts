@@ -29,7 +29,7 @@ export interface Uplink {
   photos: PhotoSource;
 }
 
-export interface Submission extends PostContent {
+interface Submission extends PostContent {
   id: string;
   photo: AnyPhoto | null;
 }
