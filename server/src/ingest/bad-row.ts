@@ -1,3 +1,4 @@
+import { isRemark } from './files/table';
 import type { IncidentRecord, Reading } from './reader';
 
 /** Rejects one row and lets the rest of the file go on. The message is the reason shown beside its line. */
@@ -11,7 +12,7 @@ export function quote(value: string): string {
 }
 
 /** Gives each row its outcome. `read` returns the record or the reason to skip the row, or throws a BadRow. */
-export async function* readEach<Row extends { line: number }>(
+export async function* readEach<Row extends { line: number; cells?: string[] }>(
   rows: AsyncIterable<Row>,
   read: (row: Row) => IncidentRecord | { skip: string },
 ): AsyncGenerator<Reading> {
@@ -24,7 +25,9 @@ export async function* readEach<Row extends { line: number }>(
         : { outcome: 'record', line, record };
     } catch (error) {
       if (!(error instanceof BadRow)) throw error;
-      yield { outcome: 'rejected', line, reason: error.message };
+      yield row.cells && isRemark(row.cells)
+        ? { outcome: 'skipped', line, reason: 'a total or a footnote' }
+        : { outcome: 'rejected', line, reason: error.message };
     }
   }
 }

@@ -27,17 +27,17 @@ export const importCommands: Commands = (program) => {
     });
 };
 
-function filled(value: string): string {
+export function filled(value: string): string {
   if (!value.trim()) throw new InvalidArgumentError('It is empty.');
   return value.trim();
 }
 
-function webAddress(value: string): string {
+export function webAddress(value: string): string {
   if (!isWebAddress(value)) throw new InvalidArgumentError('It must begin with http:// or https://.');
   return value;
 }
 
-function addColumn(value: string, columns: Record<string, string[]> = {}): Record<string, string[]> {
+export function addColumn(value: string, columns: Record<string, string[]> = {}): Record<string, string[]> {
   const [, field, header = ''] = /^(\w+)=(.*)$/s.exec(value) ?? [];
   if (!field) throw new InvalidArgumentError('Write it as field=header, such as date=確認日.');
   return { ...columns, [field]: [...(columns[field] ?? []), header] };

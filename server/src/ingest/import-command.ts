@@ -55,7 +55,7 @@ export async function runImports(
   return summaries.length === sources.length;
 }
 
-function prefectureNamed(typed: string, gazetteer: Gazetteer): string {
+export function prefectureNamed(typed: string, gazetteer: Gazetteer): string {
   const found = gazetteer
     .prefectures()
     .find(({ name, nameEn }) => [name, name.slice(0, -1), foldTyping(nameEn)].includes(foldTyping(typed)));
@@ -77,7 +77,7 @@ function figure(count: number): string {
   return count.toLocaleString('en');
 }
 
-function describe(what: string, counts: ImportCounts): string {
+export function describe(what: string, counts: ImportCounts): string {
   const list = (...names: (keyof ImportCounts)[]) =>
     names.map((name) => `${figure(counts[name])} ${name}`).join(', ');
   return (

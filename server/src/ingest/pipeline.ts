@@ -76,7 +76,7 @@ export async function importDocuments(
   }
 }
 
-function checked(options: ImportOptions, categories: CategoryNames): ImportOptions {
+export function checked(options: ImportOptions, categories: CategoryNames): ImportOptions {
   if (options.category === undefined) return options;
   const category = categories.find(options.category)?.code;
   if (category) return { ...options, category };

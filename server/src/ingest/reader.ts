@@ -65,6 +65,11 @@ export interface IncidentRecord {
   versioned?: boolean;
   /** The texts are put together from code tables, so there is nothing in them to redact. */
   coded?: boolean;
+  /**
+   * One of hundreds of thousands from one source, with no edition, former key, version or status. If it is new, it is
+   * written while the rest of the file is still being read.
+   */
+  bulk?: boolean;
 }
 
 /** What became of one row, mail or entry. Every one that is read has exactly one outcome. */

@@ -93,6 +93,14 @@ test('a million empty rows are not rows', async () => {
   expect(await load(tableText('theft.csv') + ',,,\n'.repeat(1_000_000))).toMatchObject({ read: 6, added: 5 });
 });
 
+test('a total and a footnote below a table are skipped', async () => {
+  expect(await load(`${tableText('theft.csv')}合計,6件\n※暫定値`)).toMatchObject({
+    read: 8,
+    added: 5,
+    skipped: 2,
+  });
+});
+
 test('a JSON array, indented or not, gives what JSON Lines do', async () => {
   const records = tableText('records.jsonl')
     .trim()

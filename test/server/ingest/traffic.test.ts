@@ -67,6 +67,23 @@ test('a corrected row updates its accident, and a nonsensical one is rejected al
   });
 });
 
+test('of rows with one number the last holds, however far apart they stand', async () => {
+  const [header, first, second] = FILE.split('\n');
+  const others = Array.from({ length: 1000 }, (_, index) => second.replace('101,0002', `102,${index}`));
+  const rows = [header, first, first, ...others, first.replace('354124000', '0'), ''];
+  expect(await load(rows.join('\n'))).toMatchObject({
+    read: 1003,
+    added: 1001,
+    updated: 0,
+    skipped: 2,
+    point: 1000,
+    city: 1,
+  });
+  expect(await load(rows.join('\n'))).toMatchObject({ added: 0, updated: 0, unchanged: 1001, skipped: 2 });
+  await expect(load(rows.join('\n').replaceAll('2021', '2022').slice(0, -40))).rejects.toThrow(/cut off/);
+  expect(await stored()).toHaveLength(1001);
+});
+
 test('a supplement is refused with the file to take instead', async () => {
   await expect(
     load('資料区分,都道府県コード,警察署等コード,本票番号,補充票番号\n2,30,101,0001,001\n'),

@@ -20,15 +20,18 @@ const traces = () =>
     'select (select count(*) from imports) as imports, (select count(*) from graphile_worker.jobs) as jobs',
   );
 
-test('an import that changes nothing leaves no trace', async () => {
-  const [before] = await traces();
-  await load(tableText('theft.csv'));
-  const after = await traces();
-  expect(after[0].imports).toBe(before.imports + 1);
-  await load(tableText('theft.csv'));
-  await send([]);
-  expect(await traces()).toEqual(after);
-});
+test.each(['theft.csv', 'traffic.csv'])(
+  '%s twice at once is one import, and again leaves no trace',
+  async (name) => {
+    const [before] = await traces();
+    await Promise.all([load(tableText(name)), load(tableText(name))]);
+    const after = await traces();
+    expect(after[0].imports).toBe(before.imports + 1);
+    await load(tableText(name));
+    await send([]);
+    expect(await traces()).toEqual(after);
+  },
+);
 
 test('imports of the same records at once, their sources in any order, store each once', async () => {
   for (const count of [50, 100]) {

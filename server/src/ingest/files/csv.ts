@@ -3,10 +3,8 @@ import Papa from 'papaparse';
 import { OperatorError } from '../../operator-error';
 import type { Row, Table } from '../reader';
 import { cutOff, FILE_LIMITS, tooLong } from './limits';
-import { findHeader, OPENING_ROWS, tableBelow, trimCells, type HeaderTest } from './table';
+import { findHeader, isRemark, OPENING_ROWS, tableBelow, trimCells, type HeaderTest } from './table';
 import type { TextFile } from './text';
-
-const FOOTNOTE = /^[(（]?([※*＊#`]|注|出典|資料|備考|以上|合?計|note|source|total)|行はありません/i;
 
 /** A table with commas, tabs or semicolons. Undefined if no cell has content. */
 export function openCsv(text: TextFile, isHeader?: HeaderTest): Table | undefined {
@@ -75,7 +73,7 @@ async function* readBatches(
   if (errors[0]?.code === 'MissingQuotes')
     throw cutOff(name, `it ends inside a quote opened at line ${last.line}`);
   refuseStrayQuote(name, [last], errors);
-  if (isShort(last) && !ragged && !FOOTNOTE.test(last.cells[0] ?? ''))
+  if (isShort(last) && !ragged && !isRemark(last.cells))
     throw cutOff(
       name,
       `line ${last.line} stops after ${last.cells.length} of ${header.cells.length} columns`,

@@ -53,7 +53,8 @@ async function openText(file: OpenFile, { signal, isHeader }: OpenOptions): Prom
   refuseHtml(text);
 
   // A table's title may begin with a bracket too, as in [速報] or <令和8年度>.
-  if (/^\s*(\{|\[\s*([[\]{"]|$))/.test(text.head)) return [{ name, ...(await openJson(text)) }];
+  if (/^\s*((#|\/\/|`).*\n\s*)*(\{|\[\s*([[\]{"]|$))/.test(text.head))
+    return [{ name, ...(await openJson(text)) }];
   if (/^\s*<[a-z?!]/i.test(text.head)) return [{ name, ...(await openXml(text, file.size)) }];
   const table = openCsv(text, isHeader);
   return table ? [{ name, ...table }] : [];

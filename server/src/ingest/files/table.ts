@@ -14,6 +14,13 @@ export function trimCells(cells: string[]): boolean {
   return filled;
 }
 
+const REMARK = /^[(（]?([※*＊#`]|注|出典|資料|備考|単位|以上|[合総小]?計|note|source|total)|行はありません/i;
+
+/** Whether a row reads like the total or the footnote that people put below a table. */
+export function isRemark(cells: string[]): boolean {
+  return REMARK.test(cells.find(Boolean) ?? '');
+}
+
 /** The number of different names in a row, or 0 if a cell begins like a number or a date. */
 function labelCount({ cells }: Row): number {
   return cells.some((cell) => /^\d[^\p{L}]*$/u.test(cell)) ? 0 : new Set(cells.filter(Boolean)).size;

@@ -64,7 +64,7 @@ export function readFields(cell: OwnCells, now: Date) {
     publishedAt: moment(cell, 'publishedAt', now)?.at ?? missing('publishedAt'),
     summary: text(cell, 'summary') || (state === 'withdrawn' ? '' : missing('summary')),
     category: cell('category'),
-    title: text(cell, 'title'),
+    title: text(cell, 'title').replace(/[\t\n]+/g, ' '),
     occurred: moment(cell, 'occurredAt', now),
     point: point(cell),
     address: text(cell, 'address'),

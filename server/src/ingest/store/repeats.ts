@@ -12,18 +12,11 @@ export async function numberRepeats(tx: Db): Promise<void> {
     where numbered.ordinal = staged.ordinal and repeat > 1`.execute(tx);
 }
 
-/**
- * Leaves the last staged record of each key. If any of them stood for a row of the file, the one that is left does.
- * Returns the number of rows that then stand for nothing.
- */
-export async function dropSuperseded(tx: Db): Promise<number> {
-  const { rows } = await sql<{ repeats: number; superseded: number }>`
-    select count(*) as repeats, coalesce(sum(greatest(counted - 1, 0)), 0)::bigint as superseded
-    from (
-      select count(*) filter (where counted) as counted from staged group by source_key, source_name having count(*) > 1
-    ) as repeated`.execute(tx);
-  const { repeats, superseded } = rows[0]!;
-  if (repeats === 0) return 0;
+/** Leaves the last staged record of each key. If any of them stood for a row of the file, the one that is left does. */
+export async function dropSuperseded(tx: Db): Promise<void> {
+  const { rows } =
+    await sql`select from staged group by source_key, source_name having count(*) > 1 limit 1`.execute(tx);
+  if (rows.length === 0) return;
   await sql`
     with ranked as (
       select ordinal, bool_or(counted) over same_key as any_counted,
@@ -34,5 +27,4 @@ export async function dropSuperseded(tx: Db): Promise<number> {
       where ranked.ordinal = staged.ordinal and rank = 1 and any_counted and not counted
     )
     delete from staged using ranked where ranked.ordinal = staged.ordinal and rank > 1`.execute(tx);
-  return superseded;
 }

@@ -1,25 +1,33 @@
 import { isHistory } from '@machiakari/core/rules/incident-dates';
 import { sql } from 'kysely';
 import type { Db } from '../../db/connect';
+import { beginImport } from '../../incidents/import-order';
 import type { IncidentRecord } from '../reader';
 import { PLACE_COLUMNS, REPORT_COLUMNS, type Content } from './content';
 import { fieldLiteral } from './row-literal';
+import { lockSources } from './sources';
+import { insertEarly, type Stamp } from './write';
 
 /** Small enough for a socket to take at once, so that the database works on one batch while we make the next. */
-const BATCH_LENGTH = 60_000;
+const BATCH_LENGTH = 120_000;
 const CONTENT_COLUMNS = [...PLACE_COLUMNS, ...REPORT_COLUMNS];
 /** Control characters, which no literal holds. The database puts the hash of all before `HASH_MARK` in its place. */
 const HASH_MARK = '\x1f';
 const ROW_BREAK = '\x1e';
 
 /**
- * Collects a file's finished rows in the temporary table `staged`. That takes no lock and holds nothing in memory,
- * however long the file is. Unlike COPY, it leaves the transaction free for a reader's own queries.
+ * Collects a file's finished rows in the temporary table `staged`. That holds nothing in memory, however long the
+ * file is. Unlike COPY, it leaves the transaction free for a reader's own queries.
  */
 export class Staging {
   hasEditions = false;
   hasFormerKeys = false;
   size = 0;
+  /** How many of the records stand for a row of the file. */
+  rows = 0;
+  /** What marks the bulk rows that are already among the incidents. */
+  earlyStamp: Stamp | undefined;
+  private bulkSource: string | undefined;
   private batch: string[] = [];
   private batchLength = 0;
   private sending: Promise<unknown> | undefined;
@@ -37,24 +45,28 @@ export class Staging {
     return sql`
       create temporary table staged on commit drop as
       select ${sql.join(CONTENT_COLUMNS.map(sql.ref))}, dated_at as year_start, content_hash,
-        text '' as source_name, source_key, array[source_key] as former_keys, true as versioned, is_news,
-        0 as ordinal, 0 as document, true as counted
+        text '' as source_name, source_key, array[source_key] as former_keys, true as versioned, true as bulk,
+        is_news, 0 as ordinal, 0 as document, true as counted
       from incidents with no data`.execute(this.tx);
   }
 
   /** `document` numbers the sheets or entries of one file. A record that is not `counted` stands for no row. */
   add(record: IncidentRecord, content: Content, document: number, counted: boolean): void {
-    const { sourceName, key, formerKeys, versioned } = record;
+    const { sourceName, key, formerKeys, versioned, bulk } = record;
     const isNews = !record.quiet && !isHistory(record, this.now);
     const fields = CONTENT_COLUMNS.map((column) => fieldLiteral(content[column]));
     fields.push(fieldLiteral(content.year_start), HASH_MARK);
     fields.push(
-      ...[sourceName, key, formerKeys, versioned, isNews, ++this.size, document, counted].map(fieldLiteral),
+      ...[sourceName, key, formerKeys, versioned, bulk, isNews, ++this.size, document, counted].map(
+        fieldLiteral,
+      ),
     );
 
     const row = `(${fields.join()})`;
     this.batch.push(row);
     this.batchLength += row.length;
+    if (counted) this.rows++;
+    if (bulk) this.bulkSource = sourceName;
     this.hasEditions ||= record.edition !== undefined;
     this.hasFormerKeys ||= Boolean(formerKeys?.length);
   }
@@ -62,13 +74,20 @@ export class Staging {
   /** Sends the batch, waiting only for the one before. */
   async send(): Promise<void> {
     await (this.sending ?? this.createTable());
+    if (this.bulkSource && !this.earlyStamp) {
+      await lockSources(this.tx, [this.bulkSource]);
+      this.earlyStamp = { importId: await beginImport(this.tx), now: this.now };
+    }
     // A finished query and its parameters linger until a full garbage collection, so this one lets go of its rows.
     const { batch } = this;
-    const rows = { toPostgres: () => batch.splice(0).join(ROW_BREAK) };
-    this.sending = sql`
-      insert into staged select * from unnest(array(
+    const literals = { toPostgres: () => batch.splice(0).join(ROW_BREAK) };
+    const rows = sql`
+      select * from unnest(array(
         select replace(literal, ${HASH_MARK}, md5(split_part(literal, ${HASH_MARK}, 1)))::staged
-        from string_to_table(${rows}, ${ROW_BREAK}) as literal))`.execute(this.tx);
+        from string_to_table(${literals}, ${ROW_BREAK}) as literal))`;
+    this.sending = this.earlyStamp
+      ? insertEarly(this.tx, rows, this.earlyStamp)
+      : sql`insert into staged ${rows}`.execute(this.tx);
     // A failure surfaces where this is next awaited, and must not count as unhandled until then.
     this.sending.catch(() => {});
     this.batch = [];

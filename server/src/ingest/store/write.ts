@@ -1,24 +1,43 @@
-import { sql } from 'kysely';
+import { sql, type Expression } from 'kysely';
 import type { Db } from '../../db/connect';
 import { PLACE_COLUMNS, REPORT_COLUMNS } from './content';
 
-interface Stamp {
+export interface Stamp {
   importId: number;
   now: Date;
 }
 
 const STATED_DATE = sql`staged.occurred_at, staged.year_start, staged.published_at`;
+const COPIED_COLUMNS = sql.raw(
+  ['source_key', 'is_news', 'content_hash', ...PLACE_COLUMNS, ...REPORT_COLUMNS].join(),
+);
 
-export async function insertNew(tx: Db, { importId, now }: Stamp): Promise<void> {
-  const columns = sql.join(
-    ['source_key', 'is_news', 'content_hash', ...PLACE_COLUMNS, ...REPORT_COLUMNS].map(sql.ref),
-  );
+function insertFrom(table: string, { importId, now }: Stamp) {
+  return sql`
+    insert into incidents (source_id, added_by, changed_by, ingested_at, dated_at, ${COPIED_COLUMNS})
+    select sources.id, ${importId}, ${importId}, ${now}, coalesce(${STATED_DATE}, ${now}), ${COPIED_COLUMNS}
+    from ${sql.table(table)} as staged join sources on sources.name = staged.source_name`;
+}
+
+export async function insertNew(tx: Db, stamp: Stamp): Promise<void> {
   await sql`
-    insert into incidents (source_id, added_by, changed_by, ingested_at, dated_at, ${columns})
-    select sources.id, ${importId}, ${importId}, ${now}, coalesce(${STATED_DATE}, ${now}), ${columns}
-    from staged join sources on sources.name = staged.source_name
+    ${insertFrom('staged', stamp)}
     where lat is not null and not exists (select from matched where matched.ordinal = staged.ordinal)
     order by ordinal`.execute(tx);
+}
+
+/** Inserts the bulk rows of a batch whose keys are new, and stages the rest. */
+export async function insertEarly(tx: Db, batch: Expression<unknown>, stamp: Stamp): Promise<void> {
+  await sql`
+    with batch as (${batch}), inserted as (
+      ${insertFrom('batch', stamp)} where bulk order by ordinal
+      on conflict (source_id, source_key) do nothing returning source_key
+    )
+    insert into staged select * from batch
+    where ordinal not in (
+      select min(ordinal) from batch group by source_key having source_key in (select source_key from inserted))`.execute(
+    tx,
+  );
 }
 
 /**
@@ -38,7 +57,7 @@ export async function updateChanged(tx: Db, { importId }: Stamp): Promise<void> 
       dated_at = coalesce(${STATED_DATE}, incidents.ingested_at),
       is_news = staged.is_news and (incidents.is_news or (staged.published_at < incidents.published_at) is true)
     from matched join staged using (ordinal)
-    where matched.outcome = 'updated' and incidents.id = matched.id`.execute(tx);
+    where matched.outcome in ('updated', 'repeated') and incidents.id = matched.id`.execute(tx);
 }
 
 export async function withdraw(tx: Db, ids: number[], { importId, now }: Stamp): Promise<void> {

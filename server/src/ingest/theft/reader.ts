@@ -16,6 +16,11 @@ const NO_ROWS = /行はありません/;
 /** The National Police Agency's list of every prefecture's page. */
 const SOURCE_URL = 'https://www.npa.go.jp/toukei/seianki/hanzaiopendatalink.html';
 
+export function theftSourceOf(prefecture: string) {
+  const force = prefecture === '東京都' ? '警視庁' : `${prefecture}警察`;
+  return { sourceName: `${force} 犯罪オープンデータ`, sourceUrl: SOURCE_URL };
+}
+
 /** What a file is an edition of, by the commonest values in its rows: some lie over a border or in an earlier year. */
 interface Edition {
   prefecture?: string;
@@ -50,11 +55,7 @@ export const theftReader: Reader = {
       years.add(moment && jstParts(moment.at).year);
     });
     const edition = { prefecture: prefectures.ranked()[0], year: years.ranked()[0] };
-    yield* readEach(document.rows, ({ cells }) =>
-      NO_ROWS.test(cells[0] ?? '')
-        ? { skip: 'says that there were no thefts' }
-        : toRecord(understand(columns.of(cells), context), edition),
-    );
+    yield* readEach(document.rows, ({ cells }) => toRecord(understand(columns.of(cells), context), edition));
   },
 };
 
@@ -91,10 +92,11 @@ function toRecord(
   // The same row has one key in every saving of the file, however that spells its code, date and hour.
   const { code, date, hour, ...facts } = theft;
   const content = [...Object.values(facts), moment?.at.getTime(), moment?.precision];
+  const { sourceName, sourceUrl } = theftSourceOf(file.prefecture);
   return {
     ...describeTheft(theft),
-    sourceName: `${file.prefecture === '東京都' ? '警視庁' : `${file.prefecture}警察`} 犯罪オープンデータ`,
-    sourceUrl: SOURCE_URL,
+    sourceName,
+    sourceUrl,
     edition: `${theft.offence} ${file.year}`,
     key: `${file.year}-${fingerprint(content)}`,
     coded: true,

@@ -11,7 +11,10 @@ import { TRAFFIC_LAYOUT, type Accident, type TrafficField } from './layout';
 import { describeAccident } from './words';
 
 export const TRAFFIC_SOURCE_NAME = '警察庁 交通事故統計';
-const SOURCE_URL = 'https://www.npa.go.jp/publications/statistics/koutsuu/opendata/index_opendata.html';
+export const TRAFFIC_SOURCE = {
+  sourceName: TRAFFIC_SOURCE_NAME,
+  sourceUrl: 'https://www.npa.go.jp/publications/statistics/koutsuu/opendata/index_opendata.html',
+};
 
 /**
  * A file opens with accidents that were reported late, about 3% of all, so its year is the latest of its first rows
@@ -92,11 +95,12 @@ function toRecord(code: Accident, fileYear: number, now: Date): IncidentRecord {
 
   return {
     sourceName: TRAFFIC_SOURCE_NAME,
-    sourceUrl: SOURCE_URL,
+    sourceUrl: TRAFFIC_SOURCE.sourceUrl,
     // Numbers start again in each file, so with the accident's own year thousands would collide.
     key: `${fileYear}-${police}-${whole(code, 'station')}-${whole(code, 'number')}`,
     category: 'traffic',
     coded: true,
+    bulk: true,
     title,
     summary,
     attributes,
