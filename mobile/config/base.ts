@@ -4,6 +4,7 @@ import type { ExpoConfig } from 'expo/config';
 import { NATIVE_WORDS } from './native-words';
 
 const { brand } = PALETTES.light;
+const { CFBundleDisplayName: appName, ...permissionReasons } = NATIVE_WORDS.en.ios;
 
 // Expo's template and some libraries ask for these. WRITE_EXTERNAL_STORAGE stays: up to Android 9 the camera needs it.
 const UNUSED_PERMISSIONS = ['SYSTEM_ALERT_WINDOW', 'READ_EXTERNAL_STORAGE', 'RECEIVE_BOOT_COMPLETED'];
@@ -11,7 +12,7 @@ const UNUSED_PERMISSIONS = ['SYSTEM_ALERT_WINDOW', 'READ_EXTERNAL_STORAGE', 'REC
 /** What the release, the web version and the dev entry share. `images` is the way to assets/images from the project. */
 export function baseConfig(images: string, identifier?: string) {
   return {
-    name: 'Machiakari',
+    name: appName,
     slug: 'machiakari',
     scheme: 'machiakari',
     version: '1.0.0',
@@ -23,7 +24,7 @@ export function baseConfig(images: string, identifier?: string) {
       bundleIdentifier: identifier,
       supportsTablet: true,
       config: { usesNonExemptEncryption: false },
-      infoPlist: { ...NATIVE_WORDS.en.ios, CFBundleAllowMixedLocalizations: true },
+      infoPlist: { ...permissionReasons, CFBundleAllowMixedLocalizations: true },
     },
     android: {
       package: identifier,

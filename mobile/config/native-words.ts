@@ -17,6 +17,7 @@ export const NATIVE_WORDS = defineWords(
   {
     android: { app_name: commonWords.en.appName },
     ios: {
+      CFBundleDisplayName: commonWords.en.appName,
       NSLocationWhenInUseUsageDescription:
         'Your location is used to show the map around you, and to set the place of a post or a watch.',
       NSCameraUsageDescription:
