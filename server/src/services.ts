@@ -1,6 +1,7 @@
 import type { Keys } from './auth/keys';
 import type { Database } from './db/connect';
 import type { Signals } from './db/signals';
+import type { Snapshot } from './incidents/memory/snapshot';
 import type { Log } from './log';
 import type { Mailer } from './mail/mailer';
 import type { Gazetteer } from './places/gazetteer';
@@ -26,4 +27,6 @@ export interface Services extends ServerParts, Database {
   signals: Signals;
   /** The current gazetteer. Ask each time: it is replaced when an operator imports towns. */
   gazetteer: () => Promise<Gazetteer>;
+  /** The incidents in memory, with every import that has committed by now. The first call loads them. */
+  incidents: () => Promise<Snapshot>;
 }

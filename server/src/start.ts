@@ -3,6 +3,7 @@ import { openDatabase } from './db/open';
 import { listenForSignals } from './db/signals';
 import type { Api } from './http/api';
 import { buildApi } from './http/app';
+import { followIncidents } from './incidents/memory/follow';
 import { createLog } from './log';
 import { errorCode, OperatorError } from './operator-error';
 import { followGazetteer } from './places/load';
@@ -58,6 +59,7 @@ export async function startServer(
       signals,
       log,
       gazetteer: followGazetteer(db, signals),
+      incidents: followIncidents({ db, pool }),
     };
 
     if (duties.includes('worker')) {

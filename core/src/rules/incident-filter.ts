@@ -24,26 +24,43 @@ export function kmFrom(centre: LatLng, incident: Pick<Incident, 'lat' | 'lng' | 
   return Math.min(...[incident, ...incident.towns].map((spot) => haversineKm(centre, spot)));
 }
 
-/** The filter of `GET /incidents` for incidents held in memory, such as the phone's saved ones. */
+/** Whether the filter takes this sort of incident, wherever and whenever it was. */
+export function sortMatcher({ categories, attributes }: Pick<IncidentFilter, 'categories' | 'attributes'>) {
+  const choices = attributeChoices(attributes);
+  return (incident: Pick<Incident, 'category' | 'attributes'>) =>
+    (!categories?.length || categories.includes(incident.category)) &&
+    choices.every((choice) => choice.some((attribute) => incident.attributes.includes(attribute)));
+}
+
+/** A filter's period in milliseconds, for `isWithin`. */
+export function spanOf(filter: Pick<IncidentFilter, 'days' | 'from' | 'to'>, now: Date) {
+  const { start, end } = periodOf(filter, now);
+  return {
+    start: start?.getTime() ?? -Infinity,
+    end: end?.getTime() ?? Infinity,
+    yearsEnd: wholeYearsEnd(filter)?.getTime() ?? Infinity,
+  };
+}
+
+export function isWithin(span: ReturnType<typeof spanOf>, datedMs: number, yearOnly: boolean): boolean {
+  return datedMs >= span.start && datedMs < span.end && (!yearOnly || datedMs < span.yearsEnd);
+}
+
+/** The filter of `GET /incidents` for whole incidents, such as the phone's saved ones. */
 export function incidentMatcher(
   filter: Omit<IncidentFilter, 'area'>,
   now: Date,
 ): (incident: Incident) => boolean {
-  const { bbox, lat, lng, radiusKm, categories } = filter;
-  const { start, end } = periodOf(filter, now);
-  const yearsEnd = wholeYearsEnd(filter);
+  const { bbox, lat, lng, radiusKm } = filter;
+  const span = spanOf(filter, now);
+  const takesSort = sortMatcher(filter);
   const keywords = keywordsOf(filter.q);
-  const choices = attributeChoices(filter.attributes);
 
   return (incident) => {
-    const date = new Date(incident.datedAt);
-    if (incident.status === 'withdrawn' || (start && date < start) || (end && date >= end)) return false;
-    if (incident.timePrecision === 'year' && yearsEnd && date >= yearsEnd) return false;
-    if (categories?.length && !categories.includes(incident.category)) return false;
+    if (incident.status === 'withdrawn' || !takesSort(incident)) return false;
+    if (!isWithin(span, Date.parse(incident.datedAt), incident.timePrecision === 'year')) return false;
     if (bbox && !bboxHolds(bbox, incident)) return false;
     if (lat !== undefined && lng !== undefined && radiusKm && kmFrom({ lat, lng }, incident) > radiusKm)
-      return false;
-    if (!choices.every((choice) => choice.some((attribute) => incident.attributes.includes(attribute))))
       return false;
     const { title, summary, prefecture, municipality, town } = incident;
     return keywords.every((word) =>

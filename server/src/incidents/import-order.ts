@@ -30,3 +30,7 @@ export async function sealImport(tx: Db, importId: number, now: Date): Promise<v
 
 /** The sequence number of the newest committed import, or 0. */
 export const LATEST_SEQ = sql<number>`(select coalesce(max(seq), 0) from imports)`;
+
+export async function latestSeq(db: Db): Promise<number> {
+  return (await db.selectNoFrom(LATEST_SEQ.as('seq')).executeTakeFirstOrThrow()).seq;
+}

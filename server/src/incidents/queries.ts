@@ -6,35 +6,66 @@ import { z } from 'zod';
 import type { Db } from '../db/connect';
 import { readCursor, toPage } from '../db/paging';
 import type { Services } from '../services';
-import { filterSql } from './filter';
+import { scan } from './memory/scan';
 import { incidentRowId, presentIncident, selectIncidents } from './rows';
 
 const cursorKey = z.tuple([instantSchema, z.number().int()]);
 
+interface Position {
+  datedMs: number;
+  id: number;
+}
+
+const newestFirst = (a: Position, b: Position) => b.datedMs - a.datedMs || b.id - a.id;
+
+async function firstMatches(services: Services, filter: IncidentFilter, after: Position, wanted: number) {
+  const snapshot = await services.incidents();
+  const days = snapshot.days.filter(({ startMs }) => startMs <= after.datedMs);
+  let found: Position[] = [];
+  let oldestMs = -Infinity;
+  await scan({ ...snapshot, days }, filter, services.clock, ({ datedMs, id }, rows) => {
+    // Backwards, because the rows that came last are mostly the newest, and then few others are looked at.
+    for (const row of rows.reverse()) {
+      if (datedMs[row]! < oldestMs) continue;
+      const position = { datedMs: datedMs[row]!, id: id[row]! };
+      if (newestFirst(after, position) >= 0 || found.push(position) < 2 * wanted) continue;
+      found = found.sort(newestFirst).slice(0, wanted);
+      oldestMs = found[wanted - 1]!.datedMs;
+    }
+    return found.length >= wanted;
+  });
+  return found.sort(newestFirst).slice(0, wanted);
+}
+
+/** Finds the page in memory, so the database is only ever asked for rows by their ids. */
 export async function listIncidents(
-  { db, clock }: Services,
+  services: Services,
   query: IncidentFilter & PageQuery,
 ): Promise<Page<Incident>> {
-  const after = readCursor(query.cursor, cursorKey);
+  const [dated, id = 0] = readCursor(query.cursor, cursorKey) ?? [];
+  const after = { datedMs: dated ? Date.parse(dated) : Infinity, id };
+  const { items: ids, nextCursor } = toPage(
+    await firstMatches(services, query, after, query.limit + 1),
+    query.limit,
+    (position) => [new Date(position.datedMs), position.id],
+    (position) => position.id,
+  );
+  return { items: await fetchIncidents(services.db, ids), nextCursor };
+}
+
+/** In the order of the ids, without any that has been withdrawn. */
+async function fetchIncidents(db: Db, ids: number[]): Promise<Incident[]> {
+  if (ids.length === 0) return [];
   const rows = await selectIncidents(db)
-    .where(filterSql(query, clock()))
-    .where(
-      after ? sql<boolean>`(incidents.dated_at, incidents.id) < (${after[0]}, ${after[1]})` : sql.lit(true),
-    )
-    .orderBy('incidents.dated_at', 'desc')
-    .orderBy('incidents.id', 'desc')
-    .limit(query.limit + 1)
+    .where(sql<boolean>`id = any(${ids})`)
+    .where('status', '<>', 'withdrawn')
     .execute();
-  return toPage(rows, query.limit, (row) => [row.dated_at, row.id], presentIncident);
+  const byId = new Map(rows.map((row) => [row.id, presentIncident(row)]));
+  return ids.flatMap((id) => byId.get(id) ?? []);
 }
 
 /** Null for an incident that never existed or has been withdrawn. */
 export async function findIncident(db: Db, id: string): Promise<Incident | null> {
   const rowId = incidentRowId(id);
-  if (rowId === null) return null;
-  const row = await selectIncidents(db)
-    .where('id', '=', rowId)
-    .where('status', '<>', 'withdrawn')
-    .executeTakeFirst();
-  return row ? presentIncident(row) : null;
+  return (await fetchIncidents(db, rowId === null ? [] : [rowId]))[0] ?? null;
 }

@@ -9,6 +9,11 @@ import { countCells } from './cells';
 import { findIncident, listIncidents } from './queries';
 
 export const incidentRoutes: Routes = (api, services) => {
+  // So that a search seldom has to wait for it. After a failure the next search tries again, and reports its own.
+  const readAhead = () => void services.incidents().catch(() => {});
+  services.signals.on('incidents', readAhead);
+  readAhead();
+
   api.get(
     '/incidents',
     {
