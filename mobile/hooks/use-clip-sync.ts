@@ -1,5 +1,5 @@
 import { MINUTE_MS } from '@machiakari/core/time';
-import { skipToken, useQuery, useQueryClient } from '@tanstack/react-query';
+import { skipToken, useQuery, useQueryClient, type QueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { useMemberParts, useParts } from '@/context/PartsContext';
 import { useSession } from '@/context/SessionContext';
@@ -11,13 +11,16 @@ import { useCatchUp } from './use-catch-up';
 import { useMemberKey } from './use-member-key';
 import { rereadClips, useStoredClips } from './use-stored-clips';
 
+const CLIP_DOWNLOAD = 'clip-download';
+
 /** Brings the server's list of clips onto the phone. Screens read it from there; this says how that is going. */
 export function useClipDownload() {
   const transact = databaseOf(useMemberParts());
   const { http, member } = useSession();
   return useQuery({
-    queryKey: useMemberKey('clip-download'),
+    queryKey: useMemberKey(CLIP_DOWNLOAD),
     staleTime: MINUTE_MS,
+    refetchOnMount: 'always',
     queryFn: member
       ? async ({ client, signal }) => {
           await downloadClips(http, transact, member.id, signal);
@@ -26,6 +29,13 @@ export function useClipDownload() {
         }
       : skipToken,
   });
+}
+
+export function downloadIfStale(queries: QueryClient): void {
+  void queries.refetchQueries(
+    { stale: true, predicate: ({ queryKey }) => queryKey.includes(CLIP_DOWNLOAD) },
+    { cancelRefetch: false },
+  );
 }
 
 /** Keeps the clips on the phone and on the server alike. */

@@ -14,7 +14,7 @@ export function useClip(incident: Incident): { clipped: boolean; toggle: () => v
   const { member } = useSession();
   const { phoneOnly } = useWords(commonWords);
   const showToast = useShowToast();
-  const change = useChangeClip();
+  const change = useChangeClip().mutate;
   const clipped = useStoredClips('ids', readClippedIds).data?.includes(incident.id) ?? false;
 
   function toggle() {

@@ -13,10 +13,10 @@ export interface SentCode {
   resendAt: number;
 }
 
-export function useCodeRequest(onSent: (sent: SentCode) => void) {
+export function useCodeRequest(onSent: (sent: SentCode) => void, path?: string) {
   const { http } = useSession();
   return useMutation({
-    mutationFn: (email: string) => askForCode(http, email),
+    mutationFn: (email: string) => askForCode(http, email, path),
     onSuccess: (waitSeconds, email) => onSent({ email, resendAt: Date.now() + waitSeconds * SECOND_MS }),
   });
 }

@@ -1,6 +1,13 @@
 import { clipRefusals, type Clip } from '@machiakari/core/api/clips';
 import { LIMITS } from '@machiakari/core/limits';
-import { skipToken, useMutation, useQuery, useQueryClient, type QueryClient } from '@tanstack/react-query';
+import {
+  skipToken,
+  useMutation,
+  useQuery,
+  useQueryClient,
+  type QueryClient,
+  type UseQueryOptions,
+} from '@tanstack/react-query';
 import { useParts } from '@/context/PartsContext';
 import { useSession } from '@/context/SessionContext';
 import { useShowToast } from '@/context/ToastContext';
@@ -16,11 +23,13 @@ const STORED_CLIPS = 'stored-clips';
 export function useStoredClips<Result>(
   name: string,
   read: (db: SqlDatabase, memberId: string) => Promise<Result>,
+  structuralSharing: UseQueryOptions['structuralSharing'] = true,
 ) {
   const parts = useParts().member;
   const memberId = useSession().member?.id;
   return useQuery({
     queryKey: useMemberKey(STORED_CLIPS, name),
+    structuralSharing,
     queryFn: parts && memberId ? () => databaseOf(parts)((db) => read(db, memberId)) : skipToken,
   });
 }
@@ -54,5 +63,5 @@ export function useChangeClip() {
       await rereadClips(queries);
     },
     onError: (error) => showToast({ text: failureText(error) }),
-  }).mutate;
+  });
 }

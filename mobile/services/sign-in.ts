@@ -3,9 +3,9 @@ import { LIMITS } from '@machiakari/core/limits';
 import { isRefused, type Http } from './http';
 
 /** Sees to it that a code is on its way, and returns the seconds until another may be asked for. */
-export async function askForCode(http: Http, email: string): Promise<number> {
+export async function askForCode(http: Http, email: string, path = '/auth/code'): Promise<number> {
   try {
-    return (await http.post<typeof CODE_SENT>('/auth/code', { email })).data.resendAfterSeconds;
+    return (await http.post<typeof CODE_SENT>(path, { email })).data.resendAfterSeconds;
   } catch (error) {
     // Someone who left the screen to read the mail comes back with a code that works, and must be let on to enter it.
     if (!isRefused(error) || error.code !== 'resend_too_soon') throw error;

@@ -37,5 +37,5 @@ const sheets = themed((theme) => ({
     borderRadius: MARK,
     backgroundColor: theme.card,
   },
-  body: { gap: 10, padding: 16, paddingTop: 4 },
+  body: { gap: 8, padding: 16, paddingTop: 4 },
 }));

@@ -15,7 +15,8 @@ export function MemberCard({ member }: { member: Member }) {
   const account = useAccount();
   const addressHint = useAddressHint(member.id);
   return (
-    <IdentityCard title={addressHint ?? words.signedIn}>
+    <IdentityCard title={words.signedIn}>
+      {!!addressHint && <Text centred>{addressHint}</Text>}
       <View style={styles.facts}>
         <Pill label={words.roles[member.role]} tone="brandText" />
         {account && <Text kind="secondary">{words.since(fullDay(account.createdAt, language))}</Text>}

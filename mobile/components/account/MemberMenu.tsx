@@ -3,12 +3,14 @@ import { CountBadge } from '@/components/ui/CountBadge';
 import { MenuGroup, MenuRow } from '@/components/ui/MenuRow';
 import { Section } from '@/components/ui/Section';
 import { meWords } from '@/constants/i18n/me';
+import { usePostQueue } from '@/hooks/use-post-queue';
 import { useQueueSize } from '@/hooks/use-queue-size';
 import { useWords } from '@/hooks/use-words';
 
 export function MemberMenu({ moderates }: { moderates: boolean }) {
   const words = useWords(meWords);
   const queueSize = useQueueSize();
+  const failed = usePostQueue().queued.filter(({ state }) => state === 'failed').length;
   return (
     <Section title={words.activity}>
       <MenuGroup>
@@ -21,7 +23,13 @@ export function MemberMenu({ moderates }: { moderates: boolean }) {
             onPress={() => router.push('/moderation')}
           />
         )}
-        <MenuRow icon="edit-location-alt" label={words.myPosts} onPress={() => router.push('/my-posts')} />
+        <MenuRow
+          icon="edit-location-alt"
+          label={words.myPosts}
+          detail={failed > 0 ? words.failedPosts(failed) : undefined}
+          trailing={<CountBadge count={failed} />}
+          onPress={() => router.push('/my-posts')}
+        />
         <MenuRow icon="block" label={words.blocked} onPress={() => router.push('/blocked')} />
       </MenuGroup>
     </Section>

@@ -1,7 +1,9 @@
 import { MenuGroup, MenuRow } from '@/components/ui/MenuRow';
 import { Section } from '@/components/ui/Section';
+import { QuietHoursRow } from '@/components/watches/QuietHoursRow';
 import { settingsWords } from '@/constants/i18n/settings';
 import { useParts } from '@/context/PartsContext';
+import { useSession } from '@/context/SessionContext';
 import { useNotificationPermission } from '@/hooks/use-notification-permission';
 import { useWords } from '@/hooks/use-words';
 
@@ -14,6 +16,7 @@ const ICONS = {
 export function NotificationSettings() {
   const words = useWords(settingsWords);
   const { openSystemSettings, reportError } = useParts();
+  const { member } = useSession();
   const { permission, request } = useNotificationPermission();
   return (
     <Section title={words.notifications}>
@@ -33,6 +36,7 @@ export function NotificationSettings() {
             onPress={() => void openSystemSettings().catch(reportError)}
           />
         )}
+        {member && <QuietHoursRow />}
       </MenuGroup>
     </Section>
   );

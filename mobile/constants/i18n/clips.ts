@@ -2,10 +2,10 @@ import { counted, defineWords } from './define';
 
 export const clipWords = defineWords(
   {
-    summary: (count: number) => `${count.toLocaleString('ja')}件・オフラインでも読めます`,
+    summary: (count: number) => `${count.toLocaleString('ja')}件・左スワイプで外せます`,
     invitation: 'サインインして、気になる情報をクリップ',
     empty: 'クリップした情報がここに並びます。',
-    emptyHint: '情報を開いて「クリップ」を押すと、オフラインでも読み返せます。',
+    emptyHint: '気になる情報を開いて「クリップ」を押しておくと、オフラインのときでも読み返せます。',
     gone: 'この情報は掲載が終了しました',
     clippedOn: (day: string) => `${day}にクリップ`,
     remove: (title: string) => `クリップを外す: ${title}`,
@@ -14,7 +14,7 @@ export const clipWords = defineWords(
     undo: '元に戻す',
   },
   {
-    summary: (count) => `${counted(count, 'clip')}, readable offline`,
+    summary: (count) => `${counted(count, 'clip')}, swipe to remove`,
     invitation: 'Sign in to clip incidents',
     empty: 'Clip incidents to keep them here.',
     emptyHint: 'Open an incident and tap Clip. You can read it again even offline.',

@@ -3,7 +3,7 @@ import { counted, defineWords } from './define';
 export const meWords = defineWords(
   {
     guest: 'ゲストとして利用中',
-    guestOffer: 'サインインすると、見守り、通知、クリップ、投稿が使えます。',
+    guestOffer: 'サインインすると、気になる場所の見守りや通知、クリップ、投稿が使えるようになります。',
     webVersion: 'まちあかり ウェブ版',
     signedIn: 'サインイン中',
     roles: { member: 'メンバー', moderator: 'モデレーター' },
@@ -11,6 +11,7 @@ export const meWords = defineWords(
     suspended: 'このアカウントは投稿と通報を停止されています。ご不明な点は運営者にお問い合わせください。',
     activity: '投稿',
     myPosts: '自分の投稿',
+    failedPosts: (count: number) => `送信できなかった投稿 ${count}件`,
     blocked: 'ブロックした投稿者',
     moderation: 'モデレーション',
     toReview: (count: number) => (count > 0 ? `確認待ち ${count}件` : '確認待ちはありません'),
@@ -34,6 +35,7 @@ export const meWords = defineWords(
       'This account is suspended from posting and flagging. Contact the operator if that seems wrong.',
     activity: 'Posts',
     myPosts: 'My Posts',
+    failedPosts: (count) => `${counted(count, 'post')} could not be sent`,
     blocked: 'Blocked authors',
     moderation: 'Moderation Queue',
     toReview: (count) => (count > 0 ? `${counted(count, 'post')} to review` : 'Nothing to review'),

@@ -20,7 +20,7 @@ export const settingsWords = defineWords(
     privacy: 'プライバシーポリシー',
     version: 'バージョン',
     account: 'アカウント',
-    copy: { label: '自分のデータを書き出す', detail: 'サーバーにあるデータを JSON ファイルで受け取ります' },
+    copy: { label: 'データの書き出し', detail: 'JSON ファイルで受け取れます' },
     preparing: '準備しています…',
     signOut: {
       label: 'サインアウト',
@@ -57,7 +57,7 @@ export const settingsWords = defineWords(
     privacy: 'Privacy policy',
     version: 'Version',
     account: 'Account',
-    copy: { label: 'Export my data', detail: 'All that the server holds about you, as a JSON file' },
+    copy: { label: 'Export my data', detail: 'As a JSON file' },
     preparing: 'Preparing…',
     signOut: {
       label: 'Sign out',

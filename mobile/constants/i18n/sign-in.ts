@@ -7,7 +7,7 @@ export const signInWords = defineWords(
     intro: 'パスワードは不要です。はじめての方も、メールで届くコードだけで登録できます。',
     email: 'メールアドレス',
     sendCode: 'コードを送る',
-    checkMail: 'メールをご確認ください',
+    checkMail: 'コードを入力',
     sentTo: (email: string) =>
       `${email} に6桁のコードを送りました。${LIMITS.codeLifeMinutes}分以内に入力してください。`,
     code: '6桁のコード',
@@ -19,7 +19,7 @@ export const signInWords = defineWords(
     consent: 'サインインすると、利用規約とプライバシーポリシーに同意したことになります。',
   },
   {
-    tagline: 'A quiet watch over the places you care about',
+    tagline: 'A quiet watch over your town',
     intro: 'No password needed. We e-mail you a code, which also makes your account if you are new.',
     email: 'E-mail address',
     sendCode: 'Send code',

@@ -27,6 +27,14 @@ const listed = () =>
 const expectListed = (titles) => waitFor(() => expect(listed()).toEqual(titles));
 const refusing = (refusal) => async () => ({ status: refusal.status, body: refusal.bodyIn('en') });
 
+async function clipOffline(phone, member, id) {
+  await phone.launch(`/incident/${id}`, { member });
+  await screen.findByRole('button', { name: 'Clip' });
+  await phone.setOnline(false);
+  await press('Clip');
+  await screen.findByRole('button', { name: 'Unclip' });
+}
+
 test('acceptance 8: a clip is listed and opens from the cache after a restart offline', async () => {
   const { phone, member, fire } = await setUp();
   await phone.launch(`/incident/${fire}`, { member });
@@ -51,11 +59,7 @@ test('a guest who taps Clip is led to Sign-in', async () => {
 test('changes made offline outlive a restart, then reach the server and meet those of another phone', async () => {
   const { phone, member, fire, theft, robbery } = await setUp();
   await member.put(`/clips/${theft}`);
-  await phone.launch(`/incident/${fire}`, { member });
-  await screen.findByRole('button', { name: 'Clip' });
-  await phone.setOnline(false);
-  await press('Clip');
-  await screen.findByRole('button', { name: 'Unclip' });
+  await clipOffline(phone, member, fire);
 
   await phone.launch('/clips');
   await press('Remove clip: Theft');
@@ -106,11 +110,7 @@ test('a list that was slow to arrive does not bring back a clip removed meanwhil
 test('a withdrawn incident reads "no longer available", and a clip of it made offline is undone', async () => {
   const { phone, member, fire, theft } = await setUp();
   await member.put(`/clips/${theft}`);
-  await phone.launch(`/incident/${fire}`, { member });
-  await screen.findByRole('button', { name: 'Clip' });
-  await phone.setOnline(false);
-  await press('Clip');
-  await screen.findByRole('button', { name: 'Unclip' });
+  await clipOffline(phone, member, fire);
   await phone.launch('/clips');
   await expectListed(['Fire', 'Theft']);
 

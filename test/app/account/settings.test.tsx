@@ -128,7 +128,7 @@ test('signing out offline works at once, and the token is revoked later, across 
 
 test('deletion needs a tick and a network, and then leaves nothing on the phone', async () => {
   const { phone, member } = await launchAsMember('/compose?lat=35.69&lng=139.7');
-  await type(/^Note/, 'A draft that was never sent');
+  await type('What you saw', 'A draft that was never sent');
   await waitFor(async () => expect(await rowsOnPhone(phone)).toHaveProperty('draft_fields'));
   await phone.launch(`/incident/${phone.api.publish([{}])[0]}`);
   await press('Clip');
