@@ -71,3 +71,6 @@ export const STATION_READINGS =
   牛込柳町:うしごめやなぎちょう 桜ノ宮:さくらのみや 俊徳道:しゅんとくみち 八戸ノ里:やえのさと 萩ノ茶屋:はぎのちゃや
   蛍池:ほたるがいけ 崇禅寺:そうぜんじ 魚崎:うおざき 四ツ橋:よつばし 堺筋:さかいすじ 緑橋:みどりばし 堺市:さかいし
   阿部野:あべの 新瑞橋:あらたまばし 帷子ノ辻:かたびらのつじ 宝ヶ池:たからがいけ 瓦町:かわらまち 天文館:てんもんかん`);
+
+/** A branch's first station and the one that it leaves from, where distances alone suggest another. */
+export const JUNCTIONS = pairs('久住:成田 川岸:岡谷 塩尻:みどり湖');

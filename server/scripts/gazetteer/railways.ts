@@ -1,5 +1,6 @@
 import { haversineKm } from '@machiakari/core/geo';
 import type { Position } from 'geojson';
+import { JUNCTIONS } from './corrections';
 import { lines, type Stop } from './train-data';
 
 /** Track between two stations of one line. */
@@ -29,7 +30,8 @@ function linksOf(line: Stop[]): Link[] {
       line.slice(index + 1).map((to, between) => {
         const km = haversineKm(from, to);
         const isListed = between === 0 || (between === line.length - 2 && line.length > 15);
-        return { from, to, km, line, isListed, cost: between === 0 ? km : km * UNLISTED_PENALTY };
+        const isNext = between === 0 || JUNCTIONS.get(to.name) === from.name;
+        return { from, to, km, line, isListed, cost: isNext ? km : km * UNLISTED_PENALTY };
       }),
     )
     .sort((a, b) => a.cost - b.cost);
