@@ -107,7 +107,7 @@ export const watchRefusals = {
       en: `You can have at most ${LIMITS.watches} watches. Delete one to add another.`,
     }),
   unknownCategory: (code: string) =>
-    refusals.invalid({ ja: `「${code}」という種別はありません。`, en: `There is no category "${code}".` }),
+    refusals.invalid({ ja: `「${code}」という種類はありません。`, en: `There is no category "${code}".` }),
   addressNeeded: () =>
     new Refusal(400, 'address_needed', {
       ja: 'メールで受け取るには、アドレスの確認が必要です。',

@@ -48,11 +48,10 @@ export async function listInbox(db: Db, userId: string, stretch: Stretch): Promi
 export async function countUnread(db: Db, userId: string): Promise<number> {
   const { unread } = await db
     .selectFrom('notifications')
-    .innerJoin('news', 'news.id', 'incident_id')
     .select((row) => row.fn.countAll<number>().as('unread'))
     .where('user_id', '=', userId)
     .where('read_at', 'is', null)
-    .where('withdrawn', '=', false)
+    .where(sql<boolean>`(select withdrawn from news where news.id = incident_id) is not true`)
     .executeTakeFirstOrThrow();
   return unread;
 }

@@ -51,6 +51,7 @@ export function alertJobs(services: Services): Jobs {
         await db.deleteFrom('news').where('ingested_at', '<', before).execute();
       },
     },
+    repeat: [{ task: SWEEP_TASK, seconds: 5 }],
     schedule: [{ task: FORGET_TASK, match: '40 18 * * *' }],
   };
 }

@@ -11,7 +11,10 @@ import { asRound } from './rounds';
 const PASSES_QUIET_HOURS: CategoryCode = 'weather_disaster';
 const DIGEST_TIME = `${ALERT_LIMITS.digestHour}:00`;
 
-/** Writes one notification for each member and incident, under the watch that is loudest about it. */
+/**
+ * Writes one notification for each member and incident, under the watch that is loudest about it. Only an incident
+ * that has changed since it was added can have been told before, and its row in `news` is locked by now.
+ */
 async function notifyMembers(tx: Db, incidentIds: number[], roundId: number, now: Date): Promise<void> {
   await sql`set local work_mem = '96MB'`.execute(tx);
   await sql`
@@ -23,6 +26,8 @@ async function notifyMembers(tx: Db, incidentIds: number[], roundId: number, now
         loud and email_mode = 'instant' as mails_at_once
       from ${matchesOf(incidentIds)}, lateral (select incidents.category <> all(quiet_categories) as loud) as volume
       where notify_mode <> 'off' and incidents.added_seq > watches.created_seq
+        and (incidents.added_seq = incidents.changed_seq or (
+          select count(*) = 0 from notifications where user_id = watches.user_id and incident_id = incidents.id))
       order by watches.user_id, incidents.id, alerts desc, mails desc, watches.created_at
     ), members as (
       select user_id, incident_id, (array_agg(watch_id))[1] as watch_id, bool_or(urgent) as urgent,
@@ -40,8 +45,7 @@ async function notifyMembers(tx: Db, incidentIds: number[], roundId: number, now
         when mailing is not null then next_time_of_day(${DIGEST_TIME}, coalesce(time_zone, ${DEFAULT_TIME_ZONE}), ${now})
       end
     from members left join alert_settings using (user_id),
-      lateral (select case when not urgent then ${endOfQuietHours(now)} end as ends) as quiet
-    on conflict do nothing`.execute(tx);
+      lateral (select case when not urgent then ${endOfQuietHours(now)} end as ends) as quiet`.execute(tx);
 }
 
 /**

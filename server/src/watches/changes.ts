@@ -69,14 +69,7 @@ export async function createWatch(services: Services, userId: string, input: New
     await takeTurn(tx, 'import-order');
     return tx
       .insertInto('watches')
-      .values({
-        ...columns,
-        user_id: userId,
-        created_seq: LATEST_SEQ,
-        seen_seq: LATEST_SEQ,
-        created_at: now,
-        last_seen_at: now,
-      })
+      .values({ ...columns, user_id: userId, created_seq: LATEST_SEQ, created_at: now })
       .returningAll()
       .executeTakeFirstOrThrow();
   });
@@ -123,9 +116,12 @@ export async function stopAllMail(services: Services, userId: string): Promise<v
 
 /** Marks as seen what has been imported by now, or by `asOf` if that is earlier. */
 export async function markSeen({ db, clock }: Services, id: string, asOf: number | undefined): Promise<void> {
-  await db
-    .updateTable('watches')
-    .set({ seen_seq: sql`greatest(seen_seq, least(${LATEST_SEQ}, ${asOf ?? null}))`, last_seen_at: clock() })
-    .where('id', '=', id)
-    .execute();
+  await sql`
+    insert into watch_visits (watch_id, seen_seq, seen_at)
+    select id, greatest(created_seq, least(${LATEST_SEQ}, ${asOf ?? null})), ${clock()}
+    from watches where id = ${id} for key share
+    on conflict (watch_id) do update
+    set seen_seq = greatest(watch_visits.seen_seq, excluded.seen_seq), seen_at = excluded.seen_at`.execute(
+    db,
+  );
 }

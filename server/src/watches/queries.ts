@@ -26,7 +26,10 @@ export function settingsOf(row: StoredWatch): WatchSettings {
   };
 }
 
-function presentWatch(row: StoredWatch & { unseenCount: number }, gazetteer: Gazetteer): Watch {
+function presentWatch(
+  row: StoredWatch & { unseenCount: number; seenAt: Date | null },
+  gazetteer: Gazetteer,
+): Watch {
   const place = gazetteer.nearest({ lat: row.center_lat, lng: row.center_lng });
   return {
     id: row.id,
@@ -34,7 +37,7 @@ function presentWatch(row: StoredWatch & { unseenCount: number }, gazetteer: Gaz
     ...settingsOf(row),
     place: place && { ja: `${place.municipality}${place.town ?? ''}`, en: place.nameEn },
     unseenCount: row.unseenCount,
-    lastSeenAt: row.last_seen_at.toISOString(),
+    lastSeenAt: (row.seenAt ?? row.created_at).toISOString(),
     createdAt: row.created_at.toISOString(),
     updatedAt: row.updated_at.toISOString(),
   };
@@ -45,6 +48,7 @@ export function countedWatches(db: Db, userId: string) {
   return db
     .selectFrom('watches')
     .select(sql<number>`(select count(*) from ${UNSEEN_MATCHES})`.as('unseenCount'))
+    .select(sql<Date | null>`(select seen_at from watch_visits where watch_id = watches.id)`.as('seenAt'))
     .where('user_id', '=', userId)
     .orderBy('created_at')
     .orderBy('id');

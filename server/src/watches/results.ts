@@ -6,7 +6,6 @@ import { sql, type RawBuilder } from 'kysely';
 import { z } from 'zod';
 import type { Db } from '../db/connect';
 import { readCursor, toPage } from '../db/paging';
-import { filterSql } from '../incidents/filter';
 import { LATEST_SEQ } from '../incidents/import-order';
 import { listIncidents } from '../incidents/queries';
 import { presentIncident, selectIncidents } from '../incidents/rows';
@@ -26,13 +25,14 @@ async function newest(db: Db, condition: RawBuilder<boolean>, limit: number): Pr
   return rows.map(presentIncident);
 }
 
-function cityWideNotices({ db, clock }: Services, watch: StoredWatch, { limit, cursor }: PageQuery) {
+function cityWideNotices({ db }: Services, watch: StoredWatch, { limit, cursor }: PageQuery) {
   const after = readCursor(cursor, positionSchema);
   return (watch.city_codes ?? []).map((code) =>
     newest(
       db,
       sql`incidents.location_precision = 'city' and incidents.municipality_code = ${code}
-        and ${filterSql({ categories: watch.categories }, clock())}
+        and incidents.status <> 'withdrawn'
+        and (${watch.categories.length === 0} or incidents.category = any(${watch.categories}))
         and ${after ? sql`(incidents.dated_at, incidents.id) < (${after[0]}, ${after[1]})` : true}`,
       limit,
     ),

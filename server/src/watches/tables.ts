@@ -19,13 +19,16 @@ export interface WatchTables {
     city_codes: string[] | null;
     /** They were worked out from town halls alone, before the gazetteer had towns. */
     city_guessed: Generated<boolean>;
-    /** The newest import when the watch was made, and when it was last opened. */
+    /** The newest import when the watch was made. */
     created_seq: number;
-    seen_seq: number;
     created_at: Date;
     updated_at: Date;
-    last_seen_at: Date;
   };
+  /**
+   * The same for when a watch was last opened. Kept apart, because matching reads `watches` from an index alone, which
+   * works only while its rows are seldom written.
+   */
+  watch_visits: { watch_id: string; seen_seq: number; seen_at: Date };
   /** What watches are matched and counted against: a narrow copy of each incident that was not history. */
   news: {
     id: number;

@@ -3,7 +3,7 @@ import { alertJobs } from '@machiakari/server/alerts/jobs';
 import { releaseHeldAlerts } from '@machiakari/server/alerts/quiet-hours';
 import { beforeEach, describe, expect, test } from 'vitest';
 import { kmFromHome, saveWatch, startPolling, unseenCounts } from '../../support/watches';
-import { alertingScene } from './support';
+import { alertingScene, holding, someoneIsBlocked } from './support';
 
 // 23:00 in New York, on the night in which its clocks go forward.
 const NIGHT = Date.parse('2025-03-09T04:00:00Z');
@@ -113,6 +113,18 @@ test('notifications are forgotten after a year, and a new edition of their incid
   await alertJobs(server.services).tasks['forget-old-notifications']();
   await deliver({ id: 'last-year', ...kmFromHome(1) });
   expect((await scene.poll()).ids).toEqual(recent);
+});
+
+test('an account that is deleted in the middle of matching costs nobody else an alert', async () => {
+  const { server, member, poll, deliver } = scene;
+  const leaver = await server.signIn();
+  await Promise.all([saveWatch(member), saveWatch(leaver)]);
+  const release = await holding(server, `delete from users where id = '${leaver.id}'`);
+  const delivering = deliver({});
+  await someoneIsBlocked(server);
+  await release('commit');
+  const ids = await delivering;
+  expect(await poll()).toMatchObject({ ids, titles: ['Snatch theft'] });
 });
 
 describe('quiet hours', () => {

@@ -35,7 +35,7 @@ export async function matchWaiting({ db, services }) {
 export async function holding({ services }, statement) {
   const client = await services.pool.connect();
   await client.query(`begin; ${statement}`);
-  return () => client.query('rollback').finally(() => client.release());
+  return (ending = 'rollback') => client.query(ending).finally(() => client.release());
 }
 
 export function someoneIsBlocked({ services }) {

@@ -7,10 +7,8 @@ create table watches (
   radius_km double precision not null,
   reach box not null,
   created_seq bigint not null,
-  seen_seq bigint not null,
   created_at timestamptz not null,
   updated_at timestamptz not null,
-  last_seen_at timestamptz not null,
   city_guessed boolean not null default false,
   categories text[] not null,
   notify_mode text not null check (notify_mode in ('push', 'badge', 'off')),
@@ -18,11 +16,20 @@ create table watches (
   quiet_categories text[] not null default '{}',
   name text not null,
   city_codes text[]
-);
+) with (autovacuum_vacuum_scale_factor = 0.002, autovacuum_vacuum_insert_scale_factor = 0.02);
 create index on watches (user_id);
-create index watches_by_reach on watches using gist (reach);
+create index watches_by_reach on watches using gist (reach) include (
+  id, user_id, center_lat, center_lng, radius_km, created_seq, created_at,
+  categories, notify_mode, email_mode, quiet_categories
+);
 create index watches_by_city on watches using gin (city_codes) with (fastupdate = off) where city_codes is not null;
 create index watches_with_guessed_city on watches (id) where city_guessed;
+
+create table watch_visits (
+  watch_id uuid primary key references watches on delete cascade,
+  seen_seq bigint not null,
+  seen_at timestamptz not null
+);
 
 alter table imports add column matched boolean not null default false;
 create index imports_to_match on imports (seq) where not matched;
