@@ -19,6 +19,8 @@ export function incidentTitle(
   );
   if (!telling) return category;
   const detail = attributeLabel(telling, 'en');
+  const severity = incident.attributes.find((one) => attributeGroupOf(one) === 'severity');
+  if (severity) return `${detail} ${attributeLabel(severity, 'en').toLowerCase()}`;
   return detail.toLowerCase().includes(category.toLowerCase())
     ? detail
     : `${category}: ${detail.toLowerCase()}`;
@@ -55,6 +57,7 @@ export function occurredInWords(
 
 const FACTS: [AttributeGroup, string][] = [
   ['hazard', 'Hazard'],
+  ['severity', 'Grade on the Japanese scale'],
   ['animal', 'Animal'],
   ['act', 'What happened'],
   ['victim', 'Who was affected'],

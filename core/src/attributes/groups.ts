@@ -1,5 +1,5 @@
 import type { Language, Localised } from '../language';
-import { HAZARD_TERMS } from './hazards';
+import { HAZARD_TERMS, SEVERITY_TERMS } from './hazards';
 import { OFFENCE_TERMS } from './offences';
 import { ACT_TERMS, VICTIM_TERMS } from './people';
 import { ANIMAL_TERMS, SETTING_TERMS, VEHICLE_TERMS } from './scene';
@@ -13,6 +13,7 @@ export const ATTRIBUTE_GROUPS = {
   vehicle: VEHICLE_TERMS,
   animal: ANIMAL_TERMS,
   hazard: HAZARD_TERMS,
+  severity: SEVERITY_TERMS,
 } as const;
 
 export type AttributeGroup = keyof typeof ATTRIBUTE_GROUPS;
