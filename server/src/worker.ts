@@ -12,12 +12,13 @@ export function allJobs(services: Services): Required<Jobs> {
     tasks: Object.fromEntries(subjects.flatMap(({ tasks }) => Object.entries(tasks))),
     schedule: subjects.flatMap(({ schedule = [] }) => schedule),
     repeat: subjects.flatMap(({ repeat = [] }) => repeat),
+    stop: () => Promise.all(subjects.map(({ stop }) => stop?.())),
   };
 }
 
 export async function startWorker(services: Services): Promise<{ stop(): Promise<void> }> {
   const { db, pool, log } = services;
-  const { tasks, schedule, repeat } = allJobs(services);
+  const { tasks, schedule, repeat, stop } = allJobs(services);
   const runner = await run({
     pgPool: pool,
     taskList: tasks,
@@ -38,7 +39,7 @@ export async function startWorker(services: Services): Promise<{ stop(): Promise
   return {
     stop() {
       timers.forEach(clearInterval);
-      return runner.stop();
+      return runner.stop().finally(stop);
     },
   };
 }

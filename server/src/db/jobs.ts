@@ -9,6 +9,8 @@ export interface Jobs {
   schedule?: CronItem[];
   /** Tasks that are queued when a worker starts, and then more often than cron can. */
   repeat?: { task: string; seconds: number }[];
+  /** Ends the work that its tasks have left running outside the job slots. */
+  stop?: () => Promise<unknown>;
 }
 
 interface JobOptions {
