@@ -55,8 +55,7 @@ create table incidents (
   status_note text,
   unique (source_id, source_key)
 );
-create index incidents_by_date on incidents (dated_at, id);
-create index incidents_by_place on incidents using gist (extent);
+-- Searches by date, place and keyword run in memory, so imports pay for no index on those.
 create index incidents_by_change on incidents (changed_by);
 
 create function haversine_km(lat1 float8, lng1 float8, lat2 float8, lng2 float8) returns float8
