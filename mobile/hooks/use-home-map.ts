@@ -1,16 +1,20 @@
 import { usePathname } from 'expo-router';
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useState } from 'react';
+import useLatestCallback from 'use-latest-callback';
 import { NATIONAL_VIEW, USUAL_DAYS, ZOOM } from '@/constants/map';
 import { useParts } from '@/context/PartsContext';
 import { lastViewpoint } from '@/storage/map-memory';
 import type { MapFrame, Viewpoint } from '@/types/map';
 import { addressOfIncident } from '@/utils/show-on-map';
 import { centreOf } from '@/utils/view-address';
-import { sameViewpoint, viewpointAt, viewpointFitting } from '@/utils/viewpoint';
+import { clearPart, raisedBy, sameViewpoint, viewpointAt, viewpointFitting } from '@/utils/viewpoint';
 import { useOneIncident } from './use-incidents';
 import { useViewAddress } from './use-view-address';
 
 const MARGIN = 6;
+
+/** This far below the controls, a pin is still clear of a resting sheet. */
+const ABOVE_SHEET = 90;
 
 export interface MapChoices {
   /** Undefined for all dates. */
@@ -39,11 +43,13 @@ export function useHomeMap(frame: MapFrame) {
   // A link or an alert that starts the app on an incident gets its surroundings beneath it.
   const [firstPath] = useState(usePathname());
   const { incident: linked } = useOneIncident(/^\/incident\/(.+)$/.exec(firstPath)?.[1]);
-  const goToLinked = useEffectEvent(() => {
-    if (linked && !centre) change(addressOfIncident(linked));
+  const goToLinked = useLatestCallback(() => {
+    if (!linked || centre) return;
+    const there = addressOfIncident(linked);
+    change({ ...there, ...raisedBy(there, clearPart(frame).height / 2 - ABOVE_SHEET) });
   });
   const linkedId = linked?.id;
-  useEffect(() => goToLinked(), [linkedId]);
+  useEffect(() => goToLinked(), [linkedId, goToLinked]);
 
   const choices: MapChoices = {
     days: days === 'all' ? undefined : days,

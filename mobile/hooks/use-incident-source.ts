@@ -3,7 +3,7 @@ import type { IncidentFilter } from '@machiakari/core/api/incident-filter';
 import type { Incident } from '@machiakari/core/api/incidents';
 import { LIMITS } from '@machiakari/core/limits';
 import { useSession } from '@/context/SessionContext';
-import { RequestFailure, isRefused } from '@/services/http';
+import { isGone, RequestFailure } from '@/services/http';
 import { fetchCells, fetchIncidentPage, fetchOneIncident } from '@/services/incidents';
 import { cellSpecks, incidentSpeck, totalOf, type Speck } from '@/utils/map-specks';
 import type { Survey } from '@/utils/map-survey';
@@ -76,7 +76,7 @@ export function useIncidentSource() {
         void saved.remember([incident], { opened: true });
         return incident;
       } catch (error) {
-        if (isRefused(error) && error.status === 404) return saved.forget(id).then(() => null);
+        if (isGone(error)) return saved.forget(id).then(() => null);
         throw error;
       }
     },

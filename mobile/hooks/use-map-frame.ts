@@ -9,6 +9,9 @@ const GAP = 8;
 const USUAL_HEAD = { width: 0, height: 137 };
 const NO_FOOT = { width: 0, height: 0 };
 
+/** On a map this wide the introduction lies over the Pacific, and takes no room from Japan. */
+const FOOT_OVER_SEA_WIDTH = 850;
+
 /** The Map's size and the room that its controls leave, with where those start and the `onLayout` of each part. */
 export function useMapFrame() {
   const { width, height } = useWindowDimensions();
@@ -18,6 +21,7 @@ export function useMapFrame() {
   const [foot, measureFoot] = useMeasured(NO_FOOT);
   const top = useSafeAreaInsets().top + GAP;
   const bottom = useBottomClearance() + GAP;
-  const frame: MapFrame = { ...size, top: top + head.height, bottom: bottom + foot.height };
+  const covering = size.width < FOOT_OVER_SEA_WIDTH ? foot.height : 0;
+  const frame: MapFrame = { ...size, top: top + head.height, bottom: bottom + covering };
   return { frame, top, bottom, measureMap, measureHead, measureFoot };
 }

@@ -19,6 +19,7 @@ import { useIncidentSpecks } from './use-incidents';
 import { usePostsInView } from './use-posts-in-view';
 
 const MARGIN = 44;
+const CROWD_OF_TOWNS = 12;
 
 function labelOf(
   { count, posts, incidents: [first] }: SpeckGroup,
@@ -38,15 +39,13 @@ function labelOf(
   return parts.filter(Boolean).join(', ');
 }
 
-function townRings(groups: SpeckGroup[], theme: Theme): MapRing[] {
-  const rings = groups.flatMap((group) => {
-    const look = lookOfGroup(group);
-    const colour = look.kind === 'incident' && look.category ? theme.hueOf(look.category) : theme.brandText;
-    return group.incidents
-      .filter((one) => one.locationPrecision === 'town')
-      .map((one) => fuzzRing(one, colour));
-  });
-  return [...new Map(rings.map((ring) => [ring.key, ring])).values()];
+function townRings(marks: MapMark[], theme: Theme): MapRing[] {
+  const towns = marks.flatMap(({ lat, lng, look }) =>
+    look.kind === 'incident' && look.precision === 'town' ? { lat, lng, category: look.category } : [],
+  );
+  return towns.map(({ category, ...town }) =>
+    fuzzRing(town, category ? theme.hueOf(category) : theme.brandText, towns.length > CROWD_OF_TOWNS),
+  );
 }
 
 interface View extends Pick<MapSurfaceProps, 'frame' | 'viewpoint' | 'onMove'> {
@@ -83,6 +82,5 @@ export function useMapMarks({ filter, withPosts, singledOut, frame, viewpoint, o
     const look = { ...lookOfGroup(group), selected };
     return { key, lat, lng, look, label: labelOf(group, look, language), onPress: () => open(group) };
   });
-  const ringed = zoom >= ZOOM.neighbourhood ? groups : groups.filter(({ oneSpot }) => oneSpot);
-  return { marks, rings: townRings(ringed, theme), posts, error, loading };
+  return { marks, rings: townRings(marks, theme), posts, error, loading };
 }

@@ -1,4 +1,5 @@
-import { useEffect, useEffectEvent, useRef } from 'react';
+import { useEffect, useRef } from 'react';
+import useLatestCallback from 'use-latest-callback';
 import type { MapSurfaceProps, Viewpoint } from '@/types/map';
 import { sameViewpoint } from '@/utils/viewpoint';
 
@@ -12,13 +13,13 @@ export function useSteering(
   goTo: (viewpoint: Viewpoint) => void,
 ): (viewpoint: Viewpoint) => void {
   const shown = useRef({ lat, lng, zoom });
-  const steer = useEffectEvent(goTo);
+  const steer = useLatestCallback(goTo);
 
   useEffect(() => {
     if (sameViewpoint(shown.current, { lat, lng, zoom })) return;
     shown.current = { lat, lng, zoom };
     steer(shown.current);
-  }, [lat, lng, zoom]);
+  }, [lat, lng, zoom, steer]);
 
   return (reached) => {
     if (sameViewpoint(shown.current, reached)) return;

@@ -1,6 +1,7 @@
 import type { Map as LibreMap } from 'maplibre-gl';
-import { useEffect, useEffectEvent, useRef, useState, type KeyboardEvent } from 'react';
+import { useEffect, useRef, useState, type KeyboardEvent } from 'react';
 import { StyleSheet, View } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 import { pinPlacement } from '@/components/map/pins/Pin';
 import { Text } from '@/components/ui/Text';
 import { mapWords } from '@/constants/i18n/map';
@@ -27,9 +28,9 @@ export function BrowserMap(props: MapSurfaceProps) {
   const [map, setMap] = useState<LibreMap | null>();
 
   const report = useSteering(props, (viewpoint) => map && flyTo(map, viewpoint));
-  const start = useEffectEvent((element: HTMLElement) => createMap(element, props));
-  const rest = useEffectEvent((moved: LibreMap) => report(viewpointOf(moved)));
-  const ringsNow = useEffectEvent(() => rings);
+  const start = useLatestCallback((element: HTMLElement) => createMap(element, props));
+  const rest = useLatestCallback((moved: LibreMap) => report(viewpointOf(moved)));
+  const ringsNow = useLatestCallback(() => rings);
 
   useEffect(() => {
     const created = container.current && start(container.current);
@@ -38,22 +39,22 @@ export function BrowserMap(props: MapSurfaceProps) {
     created?.on('moveend', () => rest(created));
     setMap(created);
     return () => created?.remove();
-  }, []);
+  }, [start, rest, ringsNow]);
 
   useEffect(() => {
     if (offline) return;
     map?.setStyle(`${apiUrl}/map/style.json?theme=${theme.name}&language=${language}`, {
       transformStyle: (_before, base) => styleWithRings(ringsNow(), base),
     });
-  }, [map, apiUrl, theme.name, language, offline]);
+  }, [map, apiUrl, theme.name, language, offline, ringsNow]);
 
   const { top, bottom } = frame;
-  const wanted = useEffectEvent(() => cameraOf(props.viewpoint));
+  const wanted = useLatestCallback(() => cameraOf(props.viewpoint));
   useEffect(() => {
     map?.jumpTo({ ...wanted(), padding: { top, bottom, left: 0, right: 0 } });
     const credits = container.current?.querySelector<HTMLElement>('.maplibregl-ctrl-bottom-left');
     credits?.style.setProperty('bottom', `${bottom}px`);
-  }, [map, top, bottom]);
+  }, [map, top, bottom, wanted]);
 
   useEffect(() => map?.getCanvas().setAttribute('aria-label', label), [map, label]);
 

@@ -10,12 +10,11 @@ import { sameSpot, totalOf, type Speck } from './map-specks';
 const WORLD: Bbox = [-180, -90, 180, 90];
 
 /** Points between two pins, and how many more each digit of a long count needs. */
-const SPACING = { least: 44, perDigit: 8 };
+const SPACING = { least: 51, perDigit: 9 };
 
 /** What one mark stands for. */
 export interface SpeckGroup extends LatLng {
   key: string;
-  specks: Speck[];
   count: number;
   extent: Bbox;
   incidents: Incident[];
@@ -37,7 +36,6 @@ function groupOf(first: Speck, others: Speck[]): SpeckGroup {
     key: first.key,
     lat: first.lat,
     lng: first.lng,
-    specks,
     count: totalOf(specks),
     extent: [edge(Math.min, 0), edge(Math.min, 1), edge(Math.max, 2), edge(Math.max, 3)],
     incidents,
@@ -70,7 +68,7 @@ function gather(specks: Speck[], zoom: number, spacing: number): SpeckGroup[] {
 
 /** Joins specks that would touch at this zoom, into `MOST_MARKS` groups at most. Each is in exactly one. */
 export function groupSpecks(specks: Speck[], zoom: number): SpeckGroup[] {
-  const extraDigits = Math.max(0, String(totalOf(specks)).length - 3);
+  const extraDigits = Math.max(0, String(totalOf(specks)).length - 4);
   // In quarter steps, since a phone's map reports a slightly different zoom after each pan.
   const step = Math.floor(zoom * 4) / 4;
   return gather([...specks].sort(heaviestFirst), step, SPACING.least + extraDigits * SPACING.perDigit);

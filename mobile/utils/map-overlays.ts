@@ -9,9 +9,9 @@ export function radiusRing({ lat, lng }: LatLng, radiusKm: number, theme: Theme)
   return { key: 'radius', lat, lng, radiusMetres: radiusKm * 1000, ...paint };
 }
 
-/** Says that the source named a town and no spot. */
-export function fuzzRing({ lat, lng }: LatLng, colour: string): MapRing {
-  const paint = { fill: faded(colour, 0.07), stroke: faded(colour, 0.4) };
+/** Says that the source named a town and no spot. Where many overlap they are fainter, or they would hide the map. */
+export function fuzzRing({ lat, lng }: LatLng, colour: string, crowded: boolean): MapRing {
+  const paint = { fill: faded(colour, crowded ? 0.03 : 0.09), stroke: faded(colour, crowded ? 0.3 : 0.5) };
   return { key: `${lat},${lng}`, lat, lng, radiusMetres: LIMITS.fuzzRadiusMetres, ...paint };
 }
 

@@ -4,6 +4,7 @@ import { queryString } from '@machiakari/core/query-string';
 import { DAY_MS } from '@machiakari/core/time';
 import { router } from 'expo-router';
 import { RECENT_DAYS, USUAL_DAYS, ZOOM } from '@/constants/map';
+import type { Viewpoint } from '@/types/map';
 import type { ViewAddress } from './view-address';
 import { viewpointAt } from './viewpoint';
 
@@ -15,14 +16,14 @@ interface Options {
   date?: string | null;
 }
 
-function addressOf(point: LatLng, { zoom = ZOOM.street, date }: Options = {}): ViewAddress {
+function addressOf(point: LatLng, { zoom = ZOOM.street, date }: Options = {}): ViewAddress & Viewpoint {
   const age = date === undefined ? 0 : (Date.now() - new Date(date ?? 0).getTime()) / DAY_MS;
   const days = RECENT_DAYS.find((span) => span >= Math.max(age, USUAL_DAYS)) ?? 'all';
   return { ...viewpointAt(point, zoom), days };
 }
 
 /** The Map as close to an incident as its place is known. */
-export function addressOfIncident(incident: Incident): ViewAddress {
+export function addressOfIncident(incident: Incident): ViewAddress & Viewpoint {
   const date = incident.timePrecision === 'year' ? null : incident.datedAt;
   return {
     ...addressOf(incident, { zoom: ZOOM_FOR[incident.locationPrecision], date }),

@@ -28,9 +28,16 @@ export function clearPart({ width, height, top, bottom }: MapFrame): MapFrame {
   return { width, height: Math.max(1, height - top - bottom), top: 0, bottom: 0 };
 }
 
+const degreesPerPoint = (zoom: number) => 360 / (256 * 2 ** zoom);
+
+/** The view in which what was in the middle stands this many points higher. */
+export function raisedBy({ lat, lng, zoom }: Viewpoint, points: number): Viewpoint {
+  return viewpointAt({ lat: latitudeAt(northing(lat) - points * degreesPerPoint(zoom)), lng }, zoom);
+}
+
 /** All that a map shows, under its controls too. */
 export function bboxSeen({ lat, lng, zoom }: Viewpoint, frame: MapFrame): Bbox {
-  const perPoint = 360 / (256 * 2 ** zoom);
+  const perPoint = degreesPerPoint(zoom);
   const { width, height } = clearPart(frame);
   const corner = (right: number, up: number) =>
     roundedPoint({

@@ -1,4 +1,5 @@
 import { pointAway } from '@machiakari/core/geo';
+import { createPost } from '@machiakari/server/posts/authoring';
 import { SHINJUKU, storeIncidents } from '../support/incidents';
 import { publish } from '../support/publish';
 import { expect, expectAccessible, test } from './support/fixtures';
@@ -162,4 +163,55 @@ test('a browser without WebGL says so, and still has everything as a list', asyn
   await expect(page.getByText('This browser cannot draw the map.')).toBeVisible();
   await page.getByRole('button', { name: 'List 1' }).click();
   await expect(page.getByRole('button', { name: /^Snatch theft/ })).toBeVisible();
+});
+
+test('a post and a report on one spot are counted apart and listed together, and posts can be switched off', async ({
+  app,
+  page,
+  server,
+}) => {
+  await publish(server, [{}]);
+  const author = { id: (await server.signIn()).id, suspendedAt: null };
+  await createPost(server.services, author, {
+    type: 'unsafe_place',
+    note: 'The street lamp is out.',
+    ...SHINJUKU,
+  });
+  await app.open('/?lat=35.69092&lng=139.70025&zoom=17');
+  await pin(page, '1 report, 1 post').click();
+  await expect(
+    page.getByRole('dialog').getByRole('button', { name: /street lamp|Snatch theft/ }),
+  ).toHaveCount(2);
+  await page.keyboard.press('Escape');
+
+  await page.getByRole('checkbox', { name: 'Posts' }).click();
+  await expect(pin(page, /^Snatch theft/)).toBeVisible();
+  await expect(page.getByRole('button', { name: 'List 1' })).toBeVisible();
+});
+
+test("a form's map opens on the last viewed area, and its pin is set by Enter, a tap or a drag", async ({
+  app,
+  page,
+  server,
+}) => {
+  const member = await server.signIn();
+  await app.open(AT_SHINJUKU, { member });
+  await page.getByRole('button', { name: 'Search', exact: true }).click();
+  await page.getByRole('button', { name: 'Save as watch' }).click();
+
+  const map = page.getByRole('region', { name: 'Map for choosing a point' });
+  const chosen = page.getByRole('img', { name: 'Chosen point' });
+  await map.press('Enter');
+  await expect(chosen).toBeVisible();
+  const { width, height } = await map.boundingBox();
+  await map.click({ position: { x: width / 2 - 80, y: height / 2 } });
+  await chosen.dragTo(map, { targetPosition: { x: width / 2, y: 30 }, steps: 4, force: true });
+
+  await page.getByRole('textbox', { name: 'Name' }).fill('Home');
+  await page.getByRole('button', { name: 'Save', exact: true }).click();
+  await expect.poll(async () => (await member.get('/watches')).body.items).toHaveLength(1);
+  const [{ centerLat, centerLng }] = (await member.get('/watches')).body.items;
+  expect(centerLng).toBeLessThan(SHINJUKU.lng - 0.002);
+  expect(centerLat).toBeGreaterThan(SHINJUKU.lat + 0.002);
+  expect(centerLat).toBeLessThan(SHINJUKU.lat + 0.1);
 });

@@ -49,7 +49,7 @@ export function IncidentCard({ incident, from, remark, unreadLabel, onOpen }: Pr
     router.push(`/incident/${incident.id}`);
   }
 
-  const distance = from && distanceAsKnown(kmFrom(from, incident));
+  const distance = from && distanceAsKnown(kmFrom(from, incident))?.replaceAll(' ', '\u00a0');
   return (
     <StripedRow
       colour={theme.hueOf(incident.category)}

@@ -73,8 +73,10 @@ export function IncidentSheet({ id }: { id: string }) {
       <Standing incident={incident} />
       <IncidentActions incident={incident} />
       <IncidentDates incident={incident} />
+      {/* A described figure says the most at a glance; the neutral one says the least. */}
+      {incident.avatarSpec && <AvatarCard incident={incident} />}
       <IncidentAccount incident={incident} />
-      <AvatarCard incident={incident} />
+      {!incident.avatarSpec && <AvatarCard incident={incident} />}
       <IncidentOrigin incident={incident} />
     </Sheet>
   );

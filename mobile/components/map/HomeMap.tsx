@@ -1,4 +1,5 @@
 import { bboxHolds, type LatLng } from '@machiakari/core/geo';
+import { LIMITS } from '@machiakari/core/limits';
 import { queryString } from '@machiakari/core/query-string';
 import { useState } from 'react';
 import { View } from 'react-native';
@@ -22,13 +23,18 @@ import { themed, useStyles } from '@/hooks/use-theme';
 import { useLanguage, useWords } from '@/hooks/use-words';
 import { tallyInWords } from '@/utils/filter-in-words';
 import { dotMarks } from '@/utils/map-overlays';
-import { bboxSeen, viewpointAt } from '@/utils/viewpoint';
+import { bboxSeen, clearPart, viewpointAt } from '@/utils/viewpoint';
 import { Introduction } from './Introduction';
 import { MapButtons } from './MapButtons';
 import { MapHead } from './MapHead';
 import { MapStatus } from './MapStatus';
 import { SideList } from './SideList';
 import { ZoomButtons } from './ZoomButtons';
+
+const MOST_POSTS = LIMITS.pageSize.most;
+
+/** On a lower map, a notice at its head would reach the buttons at its foot. */
+const ROOM_FOR_BOTH = 380;
 
 export function HomeMap() {
   const styles = useStyles(sheets);
@@ -61,8 +67,6 @@ export function HomeMap() {
 
   const tally = reports === undefined ? undefined : tallyInWords(reports, postsInView.length, language);
   const listHref = `/spot?${queryString({ ...inView, posts: withPosts ? 'on' : undefined })}` as const;
-  // From far out the map's middle is no place that anybody meant.
-  const composeAt = `/compose?${queryString({ ...(viewpoint.zoom > ZOOM.municipality && near) })}` as const;
   return (
     <View style={styles.screen}>
       <View onLayout={measureMap} style={styles.map}>
@@ -70,10 +74,11 @@ export function HomeMap() {
           <View onLayout={measureHead} style={styles.passThrough}>
             <MapHead choices={choices} choose={choose} near={near} />
           </View>
-          <View style={styles.status}>
+          <View style={[styles.status, clearPart(frame).height < ROOM_FOR_BOTH && styles.besideButtons]}>
             <MapStatus
               loading={loading}
               error={error}
+              remark={posts.length < MOST_POSTS ? undefined : words.newestPostsOnly(MOST_POSTS)}
               whenEmpty={reports === 0 && !wide ? empty.action : undefined}
             />
           </View>
@@ -82,7 +87,6 @@ export function HomeMap() {
           <MapButtons
             locating={locating}
             onStatistics={() => openPage('/statistics', { ...where, categories: filter.categories })}
-            composeAt={composeAt}
             list={wide ? undefined : { href: listHref, count }}
           >
             {wide && <ZoomButtons viewpoint={viewpoint} onMove={onMove} />}
@@ -109,7 +113,8 @@ const sheets = themed((theme) => ({
   screen: { flex: 1, flexDirection: 'row-reverse' },
   map: { flex: 1, overflow: 'hidden', backgroundColor: theme.inset },
   head: { position: 'absolute', zIndex: 1, left: 0, right: 0, pointerEvents: 'box-none' },
-  status: { maxWidth: 540, marginTop: -4, paddingHorizontal: MAP_EDGE, pointerEvents: 'box-none' },
+  status: { maxWidth: 540, paddingHorizontal: MAP_EDGE, pointerEvents: 'box-none' },
+  besideButtons: { marginRight: 54 },
   foot: { position: 'absolute', zIndex: 1, left: MAP_EDGE, right: MAP_EDGE, pointerEvents: 'box-none' },
   passThrough: { pointerEvents: 'box-none' },
 }));

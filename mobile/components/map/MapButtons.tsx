@@ -5,6 +5,7 @@ import { Icon } from '@/components/ui/Icon';
 import { RoundButton } from '@/components/ui/RoundButton';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
+import { withCommas } from '@/constants/i18n/define';
 import { mapWords } from '@/constants/i18n/map';
 import { useParts } from '@/context/PartsContext';
 import type { Locating } from '@/hooks/use-locating';
@@ -15,13 +16,12 @@ import { useWords } from '@/hooks/use-words';
 interface Props {
   locating: Locating;
   onStatistics: () => void;
-  composeAt: Href & string;
   /** Left out where the list already stands beside the map. */
   list?: { href: Href; count: number | undefined };
 }
 
 /** The stack at the Map's lower right. Its children stand on top. */
-export function MapButtons({ locating, onStatistics, composeAt, list, children }: PropsWithChildren<Props>) {
+export function MapButtons({ locating, onStatistics, list, children }: PropsWithChildren<Props>) {
   const styles = useStyles(sheets);
   const words = useWords(mapWords);
   const canPost = useParts().member !== undefined;
@@ -46,13 +46,13 @@ export function MapButtons({ locating, onStatistics, composeAt, list, children }
             </Text>
             {list.count !== undefined && (
               <Text kind="secondary" fixedSize>
-                {list.count.toLocaleString('en')}
+                {withCommas(list.count)}
               </Text>
             )}
           </Touchable>
         )}
         {canPost && (
-          <Touchable onPress={() => openAsMember(composeAt)} style={[styles.extended, styles.amber]}>
+          <Touchable onPress={() => openAsMember('/compose')} style={[styles.extended, styles.amber]}>
             <Icon name="add" tone="onBrand" />
             <Text bold fixedSize tone="onBrand">
               {words.post}

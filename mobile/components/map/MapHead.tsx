@@ -34,7 +34,7 @@ export function MapHead({ near, ...choosing }: MapChoosing & { near: LatLng | un
             style={styles.search}
           >
             <Icon name="search" tone="brandText" />
-            <Text numberOfLines={1} style={styles.shrinking}>
+            <Text fixedSize numberOfLines={1} style={styles.shrinking}>
               {words.search}
             </Text>
           </Touchable>

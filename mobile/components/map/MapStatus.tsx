@@ -19,10 +19,11 @@ interface Props {
   error: unknown;
   /** Given when the area is empty: what to do about that. */
   whenEmpty?: Action;
+  remark?: string;
 }
 
 /** The one thing that a map has to say about its data, if any. */
-export function MapStatus({ loading, error, whenEmpty }: Props) {
+export function MapStatus({ loading, error, whenEmpty, remark }: Props) {
   const styles = useStyles(sheets);
   const theme = useTheme();
   const words = useWords(mapWords);
@@ -32,12 +33,13 @@ export function MapStatus({ loading, error, whenEmpty }: Props) {
   const refresh = useIncidentRefresh();
   const [slow] = useDebounce(loading, NOTICEABLE_MS);
 
-  function remark() {
+  function mostUrgent() {
     if (offline && savesData) return <SavedDataNotice />;
     if (error) return <FailureNotice error={error} onRetry={() => void refresh()} />;
+    if (remark) return <Notice text={remark} />;
     return whenEmpty && <Notice text={words.silenceIsNotSafety} action={whenEmpty} />;
   }
-  const notice = remark();
+  const notice = mostUrgent();
   if (notice) return <View style={styles.notice}>{notice}</View>;
   return (
     loading &&

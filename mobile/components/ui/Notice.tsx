@@ -28,7 +28,7 @@ export function Notice({ text, icon, warning, action }: Props) {
           {text}
         </Text>
       </View>
-      {action && <Button kind="link" {...action} />}
+      {action && <Button kind="link" {...action} style={styles.action} />}
     </View>
   );
 }
@@ -58,4 +58,5 @@ const sheets = themed((theme) => ({
   warning: { backgroundColor: theme.warningTint },
   remark: { flexGrow: 1, flexShrink: 1, flexBasis: 220, flexDirection: 'row', gap: 8, paddingVertical: 10 },
   text: { flex: 1 },
+  action: { maxWidth: '100%' },
 }));

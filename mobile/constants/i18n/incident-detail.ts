@@ -49,7 +49,7 @@ export const incidentDetailWords = defineWords(
     laterWord: 'Update from the source',
     disclaimer: 'Public information may be several days old when it is published.',
     report: 'What was reported',
-    sourceWords: 'The source’s own words, in Japanese',
+    sourceWords: "The source's own words, in Japanese",
     place: 'Approximate location',
     near: (place) => `In ${place}`,
     somewhereIn: (place) => `Somewhere in ${place}`,
@@ -61,7 +61,7 @@ export const incidentDetailWords = defineWords(
     },
     listedTowns: (names) => `Towns named: ${names.join('; ')}`,
     source: 'Source',
-    openSource: 'Open the source’s page',
+    openSource: "Open the source's page",
     gone: {
       title: 'This report is no longer available',
       body: 'Its source may have withdrawn it, or the link may be wrong.',

@@ -1,4 +1,4 @@
-import { counted, defineWords } from './define';
+import { counted, defineWords, withCommas } from './define';
 
 export const mapWords = defineWords(
   {
@@ -22,8 +22,10 @@ export const mapWords = defineWords(
     zoomOut: '縮小',
     list: '一覧',
     cityWide: '全域',
-    reportCount: (count: number) => `${count.toLocaleString('ja')}件`,
-    postCount: (count: number) => `投稿${count.toLocaleString('ja')}件`,
+    reportCount: (count: number) => `${withCommas(count)}件`,
+    postCount: (count: number) => `投稿${withCommas(count)}件`,
+    newestPostsOnly: (count: number) =>
+      `投稿は新しい${count}件だけを表示しています。拡大するとすべて見られます。`,
     inThisArea: 'この範囲の情報',
     showMore: 'さらに表示',
     nothingHere: '該当する情報はありません',
@@ -60,6 +62,7 @@ export const mapWords = defineWords(
     cityWide: 'city-wide',
     reportCount: (count) => counted(count, 'report'),
     postCount: (count) => counted(count, 'post'),
+    newestPostsOnly: (count) => `Only the newest ${count} posts are shown. Zoom in for the rest.`,
     inThisArea: 'In this area',
     showMore: 'Show more',
     nothingHere: 'Nothing was found',

@@ -51,7 +51,7 @@ export const placeWords = defineWords(
       body: 'To see where you are, allow Machiakari to use your location in Settings. You can also search for a place by name.',
     },
     deniedInBrowser:
-      'To see where you are, allow location for this site in your browser’s settings. You can also search for a place by name.',
+      "To see where you are, allow location for this site in your browser's settings. You can also search for a place by name.",
     failed: {
       title: 'Your location could not be found',
       body: 'Check that location services are on for this device, then try again.',

@@ -1,7 +1,8 @@
 import { Marker, type Map as LibreMap } from 'maplibre-gl';
-import { useEffect, useEffectEvent, useLayoutEffect, useState } from 'react';
+import { useEffect, useLayoutEffect, useState } from 'react';
 import { createPortal } from 'react-dom';
 import { View } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 import { Pin, pinPlacement } from '@/components/map/pins/Pin';
 import { Touchable } from '@/components/ui/Touchable';
 import type { MapMark } from '@/types/map';
@@ -16,7 +17,7 @@ export function BrowserMarker({ map, mark }: { map: LibreMap; mark: MapMark }) {
       draggable: !!onDrop,
     }).setLngLat({ lat, lng }),
   );
-  const drop = useEffectEvent(() => onDrop?.(marker.getLngLat()));
+  const drop = useLatestCallback(() => onDrop?.(marker.getLngLat()));
 
   useLayoutEffect(() => {
     const holder = marker.addTo(map).getElement();
@@ -28,7 +29,7 @@ export function BrowserMarker({ map, mark }: { map: LibreMap; mark: MapMark }) {
       dropping.unsubscribe();
       marker.remove();
     };
-  }, [map, marker]);
+  }, [map, marker, drop]);
 
   useEffect(() => {
     marker.setLngLat({ lat, lng }).getElement().style.setProperty('z-index', String(layer));

@@ -40,7 +40,7 @@ export function createMap(container: HTMLElement, { viewpoint, inPage }: MapSurf
       dragRotate: false,
       scrollZoom: !inPage,
       attributionControl: false,
-      localIdeographFontFamily: 'sans-serif',
+      localIdeographFontFamily: false,
     });
     map.touchZoomRotate.disableRotation();
     map.keyboard.disableRotation();

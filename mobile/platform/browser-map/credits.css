@@ -4,3 +4,7 @@
     margin: 0 72px 60px 10px;
   }
 }
+
+.maplibregl-map .maplibregl-ctrl-attrib a {
+  text-decoration: underline;
+}

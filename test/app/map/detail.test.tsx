@@ -31,6 +31,7 @@ test("in English it tells what our fields know, with the source's words, name an
     'Thu 6 Jun 2024 18:05 JST',
     'Fri 14 Jun 2024 10:30 JST',
     'reported late',
+    "Open the source's page",
     'Somewhere in Nishishinjuku, Shinjuku, Tokyo',
   ];
   for (const text of texts) expect(screen.getByText(text)).toBeOnTheScreen();
@@ -66,7 +67,7 @@ test('a closure is shown with its words, an unknown category as "Other", and onl
   });
   for (const text of ['Other', 'resolved', /解決しました。/])
     expect(screen.getByText(text)).toBeOnTheScreen();
-  expect(screen.queryByText('Open the source’s page')).toBeNull();
+  expect(screen.queryByText("Open the source's page")).toBeNull();
 });
 
 test('Share sends text only, ending in the link to the web version', async () => {

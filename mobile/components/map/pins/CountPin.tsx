@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 import { Text } from '@/components/ui/Text';
+import { withCommas } from '@/constants/i18n/define';
 import { faded, THEMES } from '@/constants/theme';
 import { themed, useStyles } from '@/hooks/use-theme';
 
@@ -20,7 +21,7 @@ export function CountPin({ count, postsOnly = false }: { count: number; postsOnl
     <View style={[styles.bubble, postsOnly && styles.outlined, { minWidth: size, height: size }]}>
       <View style={[styles.shade, !postsOnly && { backgroundColor: faded(THEMES.light.brandText, depth) }]}>
         <Text kind="caption" bold fixedSize numberOfLines={1} tone={postsOnly ? 'brandText' : onShade}>
-          {count.toLocaleString('en')}
+          {withCommas(count)}
         </Text>
       </View>
     </View>

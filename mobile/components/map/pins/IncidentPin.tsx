@@ -2,6 +2,7 @@ import { View } from 'react-native';
 import { AvatarBadge } from '@/components/art/AvatarBadge';
 import { CategoryGlyph } from '@/components/art/CategoryGlyph';
 import { Text } from '@/components/ui/Text';
+import { withCommas } from '@/constants/i18n/define';
 import { mapWords } from '@/constants/i18n/map';
 import { themed, useStyles, useTheme } from '@/hooks/use-theme';
 import { useWords } from '@/hooks/use-words';
@@ -39,7 +40,7 @@ function Face({ precision, category, attributes, avatar, count }: IncidentLook) 
       {glyph}
       {count > 1 && (
         <Text kind="caption" bold fixedSize numberOfLines={1} tone="onFill" style={styles.count}>
-          {count.toLocaleString('en')}
+          {withCommas(count)}
         </Text>
       )}
     </View>

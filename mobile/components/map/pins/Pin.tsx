@@ -12,10 +12,11 @@ import { Teardrop } from './Teardrop';
 /** How a surface places a pin: by its lower edge or by its middle, and above which others. */
 export function pinPlacement(look: PinLook): { onTip: boolean; layer: number } {
   const exact = look.kind === 'incident' && look.precision === 'point' && look.count === 1;
-  return {
-    onTip: exact || look.kind === 'post' || look.kind === 'chosen',
-    layer: look.selected ? 2 : Number(look.kind !== 'dot'),
-  };
+  const onTip = exact || look.kind === 'post' || look.kind === 'chosen';
+  if (look.selected) return { onTip, layer: 3 };
+  if (look.kind === 'dot') return { onTip, layer: 0 };
+  // A pin on its tip reaches up to its neighbour, and must not hide that one's number.
+  return { onTip, layer: onTip ? 1 : 2 };
 }
 
 function Shape({ look }: { look: PinLook }) {
