@@ -86,7 +86,7 @@ const PLACES: Credit[] = [
   },
   {
     work: { ja: '駅と路線', en: 'Stations and railways' },
-    maker: 'japan-train-data',
+    maker: 'Marco Lüthy (japan-train-data)',
     licence: 'MIT',
     url: 'https://github.com/adieuadieu/japan-train-data',
   },
