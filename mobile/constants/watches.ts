@@ -1,8 +1,5 @@
 import type { CategoryCode } from '@machiakari/core/categories';
 
-/** How often an open app asks for its counts, whether or not a push channel also brings word. */
-export const COUNTS_REFRESH_MS = 15_000;
-
 export const MODE_ICONS = {
   push: 'notifications-active',
   badge: 'mark-chat-unread',

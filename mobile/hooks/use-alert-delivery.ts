@@ -1,26 +1,23 @@
 import type { AlertTarget } from '@machiakari/core/api/notifications';
-import { useQueryClient } from '@tanstack/react-query';
 import { router } from 'expo-router';
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useMemberParts, useParts } from '@/context/PartsContext';
 import { useSession } from '@/context/SessionContext';
 import { sendDevice } from '@/services/alerts';
 import { useCatchUp } from './use-catch-up';
 import { useInboxHead, useReadMarking } from './use-inbox';
 import { useNotificationPermission } from './use-notification-permission';
-import { useCountsKey } from './use-watches';
+import { useCountsRefresh } from './use-watches';
 
 function usePushChannel(): void {
   const { push } = useMemberParts();
   const { reportError } = useParts();
   const { http, member } = useSession();
   const memberId = member?.id;
-  const queries = useQueryClient();
-  const countsKey = useCountsKey();
+  const refreshCounts = useCountsRefresh();
   const [unsentDevice, setUnsentDevice] = useState<string>();
 
-  const refreshCounts = useEffectEvent(() => void queries.invalidateQueries({ queryKey: countsKey }));
-  useEffect(() => push?.onReceive(() => refreshCounts()), [push]);
+  useEffect(() => push?.onReceive(() => void refreshCounts()), [push, refreshCounts]);
 
   useEffect(() => {
     if (!push || !memberId) return;
@@ -54,19 +51,26 @@ function useAppBadge(): void {
   }, [guest, notifications, reportError]);
 }
 
+function openTarget({ incidentId, watchId }: AlertTarget): void {
+  if (incidentId) router.push(`/incident/${incidentId}`);
+  else if (watchId) router.push(`/watch/${watchId}`);
+  else if (router.canDismiss()) router.dismissTo('/inbox');
+  else router.navigate('/inbox');
+}
+
 function useAlertTaps(): void {
   const { notifications } = useMemberParts();
-  const { member } = useSession();
+  const signedIn = !!useSession().member;
   const { mutate: markRead } = useReadMarking();
 
-  const open = useEffectEvent(({ incidentId, watchId }: AlertTarget) => {
-    if (incidentId && member) markRead({ incidentId });
-    if (incidentId) router.push(`/incident/${incidentId}`);
-    else if (watchId) router.push(`/watch/${watchId}`);
-    else if (router.canDismiss()) router.dismissTo('/inbox');
-    else router.navigate('/inbox');
-  });
-  useEffect(() => notifications.onTap((target) => open(target)), [notifications]);
+  useEffect(
+    () =>
+      notifications.onTap((target) => {
+        if (target.incidentId && signedIn) markRead({ incidentId: target.incidentId });
+        openTarget(target);
+      }),
+    [notifications, signedIn, markRead],
+  );
 }
 
 /** Connects the member's watches to the device: the push channel, the badge on the icon, and taps on alerts. */

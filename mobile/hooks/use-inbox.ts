@@ -1,21 +1,20 @@
 import type { InboxPage, ReadRequest } from '@machiakari/core/api/notifications';
 import { useMutation, useQuery, useQueryClient, type InfiniteData } from '@tanstack/react-query';
-import { useEffect, useEffectEvent } from 'react';
-import { COUNTS_REFRESH_MS } from '@/constants/watches';
+import { useEffect, useState } from 'react';
 import { useSession } from '@/context/SessionContext';
 import { fetchInbox, sendRead } from '@/services/alerts';
 import { useMemberKey } from './use-member-key';
 import { usePages } from './use-pages';
-import { useCountsKey } from './use-watches';
+import { COUNTING } from './use-watches';
 
 /** The member's counts and newest notification, kept current. Undefined until they are known, and for a guest. */
 export function useInboxHead(): InboxPage | undefined {
   const { http, member } = useSession();
   return useQuery({
-    queryKey: useCountsKey('inbox'),
+    queryKey: useMemberKey('inbox-head'),
     queryFn: ({ signal }) => fetchInbox(http, { limit: 1 }, signal),
     enabled: !!member,
-    refetchInterval: COUNTS_REFRESH_MS,
+    ...COUNTING,
   }).data;
 }
 
@@ -24,16 +23,15 @@ const stateOf = (page: InboxPage | undefined) => page && `${page.items[0]?.id} $
 /** The whole list. It may be many pages long, so it is fetched again only when its head is seen to differ. */
 export function useInbox() {
   const { http } = useSession();
-  const rows = usePages({
-    queryKey: useMemberKey('inbox'),
-    load: (cursor, signal) => fetchInbox(http, { cursor }, signal),
-  });
+  const queries = useQueryClient();
+  const [queryKey] = useState(useMemberKey('inbox'));
   const head = stateOf(useInboxHead());
-  const catchUp = useEffectEvent(() => {
-    if (head && rows.firstPage && head !== stateOf(rows.firstPage)) void rows.refresh();
-  });
-  useEffect(() => catchUp(), [head]);
-  return rows;
+
+  useEffect(() => {
+    const listed = stateOf(queries.getQueryData<InfiniteData<InboxPage>>(queryKey)?.pages[0]);
+    if (head && listed && head !== listed) void queries.invalidateQueries({ queryKey });
+  }, [head, queries, queryKey]);
+  return usePages({ queryKey, load: (cursor, signal) => fetchInbox(http, { cursor }, signal) });
 }
 
 function withRead(inbox: InfiniteData<InboxPage>, request: ReadRequest): InfiniteData<InboxPage> {
@@ -55,7 +53,7 @@ export function useReadMarking() {
   const { http } = useSession();
   const queries = useQueryClient();
   const inboxKey = useMemberKey('inbox');
-  const headKey = useCountsKey('inbox');
+  const headKey = useMemberKey('inbox-head');
   return useMutation({
     mutationFn: (request: ReadRequest) => sendRead(http, request),
     onSuccess(_, request) {

@@ -1,21 +1,20 @@
 import type { NewWatch, Watch } from '@machiakari/core/api/watches';
-import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { useMutation } from '@tanstack/react-query';
 import { useSession } from '@/context/SessionContext';
 import { discardWatch, storeWatch } from '@/services/watches';
 import { useAlertSettings } from './use-alert-settings';
 import { useNotificationPermission } from './use-notification-permission';
-import { useCountsKey } from './use-watches';
+import { useCountsRefresh } from './use-watches';
 
 export function useWatchChanges() {
   const { http } = useSession();
-  const queries = useQueryClient();
-  const countsKey = useCountsKey();
+  const refreshCounts = useCountsRefresh();
   const shared = useAlertSettings();
   const { permission, request } = useNotificationPermission();
 
   function refresh() {
     shared.refresh();
-    return queries.invalidateQueries({ queryKey: countsKey });
+    return refreshCounts();
   }
 
   const saving = useMutation({

@@ -1,6 +1,6 @@
 import type { Page } from '@machiakari/core/api/common';
 import type { NewWatch, Watch, WatchResults } from '@machiakari/core/api/watches';
-import { isRefused, type Http } from './http';
+import { unlessGone, type Http } from './http';
 
 export async function fetchWatches(http: Http, signal: AbortSignal): Promise<Watch[]> {
   return (await http.get<Page<Watch>>('/watches', { signal })).data.items;
@@ -11,13 +11,8 @@ export async function storeWatch(http: Http, watch: NewWatch, id?: string): Prom
   return (await (id ? http.put<Watch>(`/watches/${id}`, watch) : http.post<Watch>('/watches', watch))).data;
 }
 
-/** One that is already gone counts as deleted. */
 export async function discardWatch(http: Http, id: string): Promise<void> {
-  try {
-    await http.delete(`/watches/${id}`);
-  } catch (error) {
-    if (!(isRefused(error) && error.status === 404)) throw error;
-  }
+  await http.delete(`/watches/${id}`).catch(unlessGone);
 }
 
 export async function fetchWatchResults(

@@ -2,5 +2,5 @@ import type { Watch } from '@machiakari/core/api/watches';
 import type { Language } from '@machiakari/core/language';
 
 export function areaInWords({ place, radiusKm }: Watch, language: Language): string {
-  return [place?.[language], `${radiusKm}\u00A0km`].filter(Boolean).join(' · ');
+  return [`${radiusKm}\u00A0km`, place?.[language]].filter(Boolean).join(' · ');
 }

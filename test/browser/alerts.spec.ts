@@ -48,7 +48,7 @@ test('with notifications denied the editor offers e-mail, which comes at once or
   await app.open(`/watch/${watch.id}?notifications=denied`, { member });
   await button('Edit watch').click();
   await expect(page.getByText('push behaves like badge only')).toBeVisible();
-  await button('Get alerts by e-mail').click();
+  await button('Use e-mail instead').click();
   await page.getByRole('textbox', { name: 'E-mail address' }).fill(' Parent@example.jp');
   await button('Send code').click();
   const code = page.getByRole('textbox', { name: '6-digit code' });

@@ -1,8 +1,6 @@
 import { NOTIFY_MODES } from '@machiakari/core/api/watches';
-import { CategoryPicker } from '@/components/search/CategoryPicker';
 import { MenuGroup, MenuRow } from '@/components/ui/MenuRow';
 import { Section } from '@/components/ui/Section';
-import { Text } from '@/components/ui/Text';
 import { editorWords } from '@/constants/i18n/watch-editor';
 import { watchWords } from '@/constants/i18n/watches';
 import { MODE_ICONS } from '@/constants/watches';
@@ -33,16 +31,7 @@ export function AlertFields({ draft, change }: DraftEditing) {
       {draft.notifyMode !== 'off' && (
         <>
           <EmailFields draft={draft} change={change} />
-          <Section title={words.quieter}>
-            <CategoryPicker
-              label={words.quiet}
-              emptyLabel={words.noneQuiet}
-              value={draft.quietCategories}
-              onChange={(quietCategories) => change({ quietCategories })}
-            />
-            <Text kind="secondary">
-              {words.quietHint + (draft.quietCategories.includes('fraud') ? words.fraudIsQuiet : '')}
-            </Text>
+          <Section title={words.shared}>
             <MenuGroup>
               <QuietHoursRow />
             </MenuGroup>

@@ -8,6 +8,7 @@ import { CategoryPicker } from '@/components/search/CategoryPicker';
 import { RadiusPicker } from '@/components/search/RadiusPicker';
 import { MenuGroup, MenuRow } from '@/components/ui/MenuRow';
 import { Section } from '@/components/ui/Section';
+import { Text } from '@/components/ui/Text';
 import { editorWords } from '@/constants/i18n/watch-editor';
 import { watchWords } from '@/constants/i18n/watches';
 import { usePlaceName } from '@/hooks/use-place-name';
@@ -45,6 +46,15 @@ export function AreaFields({ draft, change, problem }: DraftEditing & { problem:
         value={draft.categories}
         onChange={(codes) => change(withCategories(draft, codes))}
       />
+      <CategoryPicker
+        label={words.quiet}
+        emptyLabel={words.noneQuiet}
+        value={draft.quietCategories}
+        onChange={(quietCategories) => change({ quietCategories })}
+      />
+      <Text kind="secondary">
+        {words.quietHint + (draft.quietCategories.includes('fraud') ? words.fraudIsQuiet : '')}
+      </Text>
       <MenuGroup>
         <MenuRow
           icon="location-city"

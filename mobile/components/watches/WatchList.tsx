@@ -7,6 +7,7 @@ import { watchWords } from '@/constants/i18n/watches';
 import { useNotificationPermission } from '@/hooks/use-notification-permission';
 import { useWatches } from '@/hooks/use-watches';
 import { useWords } from '@/hooks/use-words';
+import { PushWarning } from './PushWarning';
 import { WatchCard } from './WatchCard';
 
 export function WatchList(header: HeaderProps) {
@@ -17,6 +18,9 @@ export function WatchList(header: HeaderProps) {
 
   // Saving a watch asks for permission, but one that was saved on another phone has not asked on this one.
   const unasked = permission === 'undetermined' && watches.some(({ notifyMode }) => notifyMode !== 'off');
+  const reliesOnPush = watches.some(
+    ({ notifyMode, emailMode }) => notifyMode === 'push' && emailMode === 'off',
+  );
   return (
     <Screen
       {...header}
@@ -28,12 +32,14 @@ export function WatchList(header: HeaderProps) {
         keyOf={(watch) => watch.id}
         renderRow={(watch) => <WatchCard watch={watch} />}
         header={
-          unasked && (
+          unasked ? (
             <Notice
               icon="notifications-none"
               text={words.push.undetermined}
               action={{ label: words.push.allow, onPress: request }}
             />
+          ) : (
+            reliesOnPush && <PushWarning />
           )
         }
         empty={{

@@ -1,16 +1,16 @@
 import { LIMITS } from '@machiakari/core/limits';
-import { counted, defineWords } from './define';
+import { defineWords } from './define';
 
 export const watchWords = defineWords(
   {
     invitation: 'サインインして、気になる地域を見守る',
-    purpose: '気になる地域の新着を知る',
-    used: (count: number) => `${count}件を見守り中（最大${LIMITS.watches}件）`,
+    purpose: '気になる地域',
+    used: (count: number) => `${count} / ${LIMITS.watches}件`,
     add: '見守りを追加',
     edit: '見守りを編集',
     empty: {
       title: '検索条件を保存して、地域を見守りましょう',
-      body: '自宅、学校、離れて暮らす家族のまち。新しい情報が出たらお知らせします。',
+      body: '自宅、学校、離れて暮らす家族のまち。\n新しい情報が出たらお知らせします。',
     },
     toSearch: '検索する',
     modes: { push: 'すぐに通知', badge: 'バッジのみ', off: 'オフ' },
@@ -35,8 +35,8 @@ export const watchWords = defineWords(
   },
   {
     invitation: 'Sign in to watch an area',
-    purpose: 'Areas you care about',
-    used: (count) => `${count} of ${counted(LIMITS.watches, 'watch', 'watches')}`,
+    purpose: 'Your areas',
+    used: (count) => `${count} of ${LIMITS.watches} used`,
     add: 'New watch',
     edit: 'Edit watch',
     empty: {
@@ -60,7 +60,7 @@ export const watchWords = defineWords(
       noChannel: 'This version of the app cannot receive push alerts, so push behaves like badge only.',
       undetermined: 'This phone needs your permission to show alerts and badges.',
       allow: 'Allow',
-      useEmail: 'Get alerts by e-mail',
+      useEmail: 'Use e-mail instead',
     },
   },
 );

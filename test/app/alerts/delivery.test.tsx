@@ -73,7 +73,7 @@ test.each([
     openWatch();
     fireEvent.press(await screen.findByRole('button', { name: 'Edit watch' }));
     expect(await screen.findByText(warning)).toBeOnTheScreen();
-    fireEvent.press(screen.getByRole('button', { name: 'Get alerts by e-mail' }));
+    fireEvent.press(screen.getByRole('button', { name: 'Use e-mail instead' }));
     expect(await screen.findByLabelText('E-mail address')).toBeOnTheScreen();
   },
 );
