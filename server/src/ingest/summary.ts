@@ -2,7 +2,7 @@
  * Each row read is added, updated, unchanged, skipped or rejected, and the first three are counted again by
  * precision. `withdrawn` counts incidents, not rows: those that the import took off the map, for whatever reason.
  */
-export const COUNT_NAMES = [
+const COUNT_NAMES = [
   'read',
   'added',
   'updated',

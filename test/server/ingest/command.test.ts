@@ -31,7 +31,12 @@ test('a file that needs towns is refused until there are some, and is placed bet
   );
   expect(stderr).toContain('theft.csv, line 7: rejected: it names no municipality');
 
+  const sightings = '日付,市区町村,地区,場所,緯度,経度\n2025/3/4,新宿区,柏木,西新宿2丁目,35.689,139.692\n';
+  const loadSightings = () => imports.load(sightings, { sourceName: '見本区', category: 'animal_sighting' });
+  await loadSightings();
+
   await addTestTowns(imports.server);
+  expect(await loadSightings()).toMatchObject({ added: 0, updated: 1 });
   expect(await imports.load(tableText('theft.csv'))).toMatchObject({
     added: 0,
     withdrawn: 0,

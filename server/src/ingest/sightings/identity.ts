@@ -1,8 +1,9 @@
 import { foldTyping } from '@machiakari/core/text';
 import type { Db } from '../../db/connect';
-import type { IncidentRecord, StatedPlace } from '../reader';
+import type { IncidentRecord } from '../reader';
 import { fingerprint } from '../fingerprint';
 import type { SightingRow } from './row';
+import type { SightingPlace } from './where';
 
 /** Rows of one time and place stand near each other, so what is remembered of them need not grow with the file. */
 const REMEMBERED_ROWS = 50_000;
@@ -46,10 +47,10 @@ export async function identifier(tx: Db, sourceName: string, hasRealIds: boolean
   const stored = hasRealIds ? undefined : await storedIds(tx, sourceName);
   const spotsByKey = new Map<string, string[]>();
 
-  function naturalKey(at: Date, { municipalityCode, address = '', point }: StatedPlace): string {
+  function naturalKey(at: Date, { wording, point }: SightingPlace): string {
     const spot = point ? `${point.lat.toFixed(4)},${point.lng.toFixed(4)}` : '';
-    const words = foldTyping(address).replace(/地内|地区|地域|付近|大字|\s/g, '');
-    const key = `at:${fingerprint([at.getTime(), municipalityCode, words || spot])}`;
+    const words = foldTyping(wording.rest).replace(/地内|地区|地域|付近|大字|\s/g, '');
+    const key = `at:${fingerprint([at.getTime(), wording.area, words || spot])}`;
     // Publishers mend coordinates, so these only tell apart rows of one file that agree in all else.
     if (spotsByKey.size >= REMEMBERED_ROWS) spotsByKey.clear();
     const spots = spotsByKey.get(key) ?? [];
@@ -58,7 +59,7 @@ export async function identifier(tx: Db, sourceName: string, hasRealIds: boolean
     return spots[0] === spot ? key : `${key}@${spot}`;
   }
 
-  return (row: SightingRow, at: Date, place: StatedPlace): Pick<IncidentRecord, 'key' | 'formerKeys'> => {
+  return (row: SightingRow, at: Date, place: SightingPlace): Pick<IncidentRecord, 'key' | 'formerKeys'> => {
     const [id, natural] = [idOf(row), naturalKey(at, place)];
     const idKey = ID_PREFIX + id;
     if (id && hasRealIds) return { key: idKey, formerKeys: [natural] };

@@ -50,6 +50,7 @@ const asIs = (text: string) => text;
 export function contentOf(record: IncidentRecord, category: Category, placement: Placement | null): Content {
   const { status, year, place } = record;
   const clean = record.coded ? asIs : redact;
+  const title = clean(record.title) || category.labelJa;
   const area = placement?.area;
   return {
     lat: placement?.spot.lat,
@@ -68,8 +69,8 @@ export function contentOf(record: IncidentRecord, category: Category, placement:
     status_note: status?.note && clean(status.note),
     status_at: status?.at?.toISOString(),
     category: category.code,
-    title: clean(record.title) || category.labelJa,
-    summary: clean(record.summary),
+    title,
+    summary: clean(record.summary) || title,
     attributes: attributesOf(record),
     avatar_spec: record.avatarSpec && JSON.stringify(record.avatarSpec),
     source_url: record.sourceUrl,

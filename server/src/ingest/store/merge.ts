@@ -16,7 +16,6 @@ export async function mergeStaged(
   summary: ImportSummary,
   { clock, replace = false }: { clock: () => Date; replace?: boolean },
 ): Promise<void> {
-  await sql`set local work_mem = '64MB'`.execute(tx);
   if (staging.hasEditions) await numberRepeats(tx);
   const sources = await sql<{ name: string }>`select distinct source_name as name from staged`.execute(tx);
   await lockSources(

@@ -1,15 +1,18 @@
+import { setTimeout } from 'node:timers/promises';
 import { isHistory } from '@machiakari/core/rules/incident-dates';
 import { sql } from 'kysely';
 import type { Db } from '../../db/connect';
 import { beginImport } from '../../incidents/import-order';
 import type { IncidentRecord } from '../reader';
+import { Batch } from './batch';
 import { PLACE_COLUMNS, REPORT_COLUMNS, type Content } from './content';
 import { fieldLiteral } from './row-literal';
 import { lockSources } from './sources';
 import { insertEarly, type Stamp } from './write';
 
-/** Small enough for a socket to take at once, so that the database works on one batch while we make the next. */
-const BATCH_LENGTH = 120_000;
+const BATCH_BYTES = 2 * 2 ** 20;
+/** Time for the socket to drain, so that the database works on one batch while we make the next. */
+const DRAIN_MS = 4;
 const CONTENT_COLUMNS = [...PLACE_COLUMNS, ...REPORT_COLUMNS];
 /** Control characters, which no literal holds. The database puts the hash of all before `HASH_MARK` in its place. */
 const HASH_MARK = '\x1f';
@@ -28,8 +31,8 @@ export class Staging {
   /** What marks the bulk rows that are already among the incidents. */
   earlyStamp: Stamp | undefined;
   private bulkSource: string | undefined;
-  private batch: string[] = [];
-  private batchLength = 0;
+  private batch = new Batch();
+  private sent = new Batch();
   private sending: Promise<unknown> | undefined;
 
   constructor(
@@ -38,11 +41,12 @@ export class Staging {
   ) {}
 
   get isFull(): boolean {
-    return this.batchLength >= BATCH_LENGTH;
+    return this.batch.length >= BATCH_BYTES;
   }
 
   private createTable(): Promise<unknown> {
     return sql`
+      set local work_mem = '64MB';
       create temporary table staged on commit drop as
       select ${sql.join(CONTENT_COLUMNS.map(sql.ref))}, dated_at as year_start, content_hash,
         text '' as source_name, source_key, array[source_key] as former_keys, true as versioned, true as bulk,
@@ -62,9 +66,7 @@ export class Staging {
       ),
     );
 
-    const row = `(${fields.join()})`;
-    this.batch.push(row);
-    this.batchLength += row.length;
+    this.batch.append(`${this.batch.length > 0 ? ROW_BREAK : ''}(${fields.join()})`);
     if (counted) this.rows++;
     if (bulk) this.bulkSource = sourceName;
     this.hasEditions ||= record.edition !== undefined;
@@ -73,29 +75,30 @@ export class Staging {
 
   /** Sends the batch, waiting only for the one before. */
   async send(): Promise<void> {
+    await this.dispatch();
+    await setTimeout(DRAIN_MS);
+  }
+
+  private async dispatch(): Promise<void> {
     await (this.sending ?? this.createTable());
     if (this.bulkSource && !this.earlyStamp) {
       await lockSources(this.tx, [this.bulkSource]);
       this.earlyStamp = { importId: await beginImport(this.tx), now: this.now };
     }
-    // A finished query and its parameters linger until a full garbage collection, so this one lets go of its rows.
-    const { batch } = this;
-    const literals = { toPostgres: () => batch.splice(0).join(ROW_BREAK) };
+    [this.batch, this.sent] = [this.sent, this.batch];
     const rows = sql`
       select * from unnest(array(
         select replace(literal, ${HASH_MARK}, md5(split_part(literal, ${HASH_MARK}, 1)))::staged
-        from string_to_table(${literals}, ${ROW_BREAK}) as literal))`;
+        from string_to_table(${this.sent.take()}, ${ROW_BREAK}) as literal))`;
     this.sending = this.earlyStamp
       ? insertEarly(this.tx, rows, this.earlyStamp)
       : sql`insert into staged ${rows}`.execute(this.tx);
     // A failure surfaces where this is next awaited, and must not count as unhandled until then.
     this.sending.catch(() => {});
-    this.batch = [];
-    this.batchLength = 0;
   }
 
   async finish(): Promise<void> {
-    await this.send();
+    await this.dispatch();
     await this.sending;
     await sql`analyze staged (ordinal, source_name, source_key)`.execute(this.tx);
   }

@@ -10,9 +10,8 @@ import { JIS_PREFECTURES } from './codes';
 import { TRAFFIC_LAYOUT, type Accident, type TrafficField } from './layout';
 import { describeAccident } from './words';
 
-export const TRAFFIC_SOURCE_NAME = '警察庁 交通事故統計';
 export const TRAFFIC_SOURCE = {
-  sourceName: TRAFFIC_SOURCE_NAME,
+  sourceName: '警察庁 交通事故統計',
   sourceUrl: 'https://www.npa.go.jp/publications/statistics/koutsuu/opendata/index_opendata.html',
 };
 
@@ -94,7 +93,7 @@ function toRecord(code: Accident, fileYear: number, now: Date): IncidentRecord {
   const { title, summary, attributes } = describeAccident(code);
 
   return {
-    sourceName: TRAFFIC_SOURCE_NAME,
+    sourceName: TRAFFIC_SOURCE.sourceName,
     sourceUrl: TRAFFIC_SOURCE.sourceUrl,
     // Numbers start again in each file, so with the accident's own year thousands would collide.
     key: `${fileYear}-${police}-${whole(code, 'station')}-${whole(code, 'number')}`,
