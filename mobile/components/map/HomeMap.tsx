@@ -13,7 +13,6 @@ import { useHomeMap } from '@/hooks/use-home-map';
 import { useIncidentTotal } from '@/hooks/use-incidents';
 import { useIntroduction } from '@/hooks/use-introduction';
 import { useLocating } from '@/hooks/use-locating';
-import { useMapArea } from '@/hooks/use-map-area';
 import { useMapFrame } from '@/hooks/use-map-frame';
 import { useMapMarks } from '@/hooks/use-map-marks';
 import { useOpenPage } from '@/hooks/use-open-page';
@@ -23,7 +22,7 @@ import { themed, useStyles } from '@/hooks/use-theme';
 import { useLanguage, useWords } from '@/hooks/use-words';
 import { tallyInWords } from '@/utils/filter-in-words';
 import { dotMarks } from '@/utils/map-overlays';
-import { bboxSeen, clearPart, viewpointAt } from '@/utils/viewpoint';
+import { bboxSeen, clearPart, roundedPoint, viewpointAt } from '@/utils/viewpoint';
 import { Introduction } from './Introduction';
 import { MapButtons } from './MapButtons';
 import { MapHead } from './MapHead';
@@ -56,7 +55,8 @@ export function HomeMap() {
   const postsInView = posts.filter((post) => bboxHolds(inView.bbox, post));
   const reports = useIncidentTotal(inView);
   const count = reports === undefined ? undefined : reports + postsInView.length;
-  const { near, where } = useMapArea(viewpoint, inView.bbox);
+  // From farther out the map's middle is no place that anybody meant.
+  const near = viewpoint.zoom >= ZOOM.prefecture ? roundedPoint(viewpoint) : undefined;
   const empty = useEmptyArea(filter, near, () => choose({ days: undefined }));
 
   const [here, setHere] = useState<LatLng>();
@@ -86,7 +86,7 @@ export function HomeMap() {
         <View style={[styles.foot, { bottom }]}>
           <MapButtons
             locating={locating}
-            onStatistics={() => openPage('/statistics', { ...where, categories: filter.categories })}
+            onStatistics={() => openPage('/statistics', inView)}
             list={wide ? undefined : { href: listHref, count }}
           >
             {wide && <ZoomButtons viewpoint={viewpoint} onMove={onMove} />}

@@ -7,7 +7,6 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { withCommas } from '@/constants/i18n/define';
 import { mapWords } from '@/constants/i18n/map';
-import { useParts } from '@/context/PartsContext';
 import type { Locating } from '@/hooks/use-locating';
 import { useOpenAsMember } from '@/hooks/use-open-as-member';
 import { themed, useStyles } from '@/hooks/use-theme';
@@ -24,7 +23,6 @@ interface Props {
 export function MapButtons({ locating, onStatistics, list, children }: PropsWithChildren<Props>) {
   const styles = useStyles(sheets);
   const words = useWords(mapWords);
-  const canPost = useParts().member !== undefined;
   const openAsMember = useOpenAsMember();
   return (
     <View style={styles.stack}>
@@ -51,14 +49,12 @@ export function MapButtons({ locating, onStatistics, list, children }: PropsWith
             )}
           </Touchable>
         )}
-        {canPost && (
-          <Touchable onPress={() => openAsMember('/compose')} style={[styles.extended, styles.amber]}>
-            <Icon name="add" tone="onBrand" />
-            <Text bold fixedSize tone="onBrand">
-              {words.post}
-            </Text>
-          </Touchable>
-        )}
+        <Touchable onPress={() => openAsMember('/compose')} style={[styles.extended, styles.amber]}>
+          <Icon name="add" tone="onBrand" />
+          <Text bold fixedSize tone="onBrand">
+            {words.post}
+          </Text>
+        </Touchable>
       </View>
     </View>
   );
