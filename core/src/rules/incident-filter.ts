@@ -9,27 +9,21 @@ export function keywordsOf(q: string | undefined): string[] {
   return [...new Set(foldTyping(q ?? '').split(/\s+/))].filter(Boolean);
 }
 
-/** "Evening or night, and a child": an incident needs one attribute out of each of the returned sets. */
-export function attributeChoices(attributes: readonly string[] = []): string[][] {
+/** "Evening or night, and a child": of each group among the wanted attributes, an incident needs one. */
+export function attributeMatcher(wanted: readonly string[] = []): (attributes: string[]) => boolean {
   const byGroup = new Map<string, string[]>();
-  for (const attribute of attributes) {
+  for (const attribute of wanted) {
     const group = attributeGroupOf(attribute) ?? `own:${attribute}`;
     byGroup.set(group, [...(byGroup.get(group) ?? []), attribute]);
   }
-  return [...byGroup.values()];
+  const choices = [...byGroup.values()];
+  return (attributes) =>
+    choices.every((choice) => choice.some((attribute) => attributes.includes(attribute)));
 }
 
 /** A warning that lists towns is as near as the nearest of them. */
 export function kmFrom(centre: LatLng, incident: Pick<Incident, 'lat' | 'lng' | 'towns'>): number {
   return Math.min(...[incident, ...incident.towns].map((spot) => haversineKm(centre, spot)));
-}
-
-/** Whether the filter takes this sort of incident, wherever and whenever it was. */
-export function sortMatcher({ categories, attributes }: Pick<IncidentFilter, 'categories' | 'attributes'>) {
-  const choices = attributeChoices(attributes);
-  return (incident: Pick<Incident, 'category' | 'attributes'>) =>
-    (!categories?.length || categories.includes(incident.category)) &&
-    choices.every((choice) => choice.some((attribute) => incident.attributes.includes(attribute)));
 }
 
 /** A filter's period in milliseconds, for `isWithin`. */
@@ -51,13 +45,14 @@ export function incidentMatcher(
   filter: Omit<IncidentFilter, 'area'>,
   now: Date,
 ): (incident: Incident) => boolean {
-  const { bbox, lat, lng, radiusKm } = filter;
+  const { bbox, lat, lng, radiusKm, categories } = filter;
   const span = spanOf(filter, now);
-  const takesSort = sortMatcher(filter);
+  const takesAttributes = attributeMatcher(filter.attributes);
   const keywords = keywordsOf(filter.q);
 
   return (incident) => {
-    if (incident.status === 'withdrawn' || !takesSort(incident)) return false;
+    if (incident.status === 'withdrawn' || !takesAttributes(incident.attributes)) return false;
+    if (categories?.length && !categories.includes(incident.category)) return false;
     if (!isWithin(span, Date.parse(incident.datedAt), incident.timePrecision === 'year')) return false;
     if (bbox && !bboxHolds(bbox, incident)) return false;
     if (lat !== undefined && lng !== undefined && radiusKm && kmFrom({ lat, lng }, incident) > radiusKm)

@@ -24,8 +24,7 @@ async function firstMatches(services: Services, filter: IncidentFilter, after: P
   let found: Position[] = [];
   let oldestMs = -Infinity;
   await scan({ ...snapshot, days }, filter, services.clock, ({ datedMs, id }, rows) => {
-    // Backwards, because the rows that came last are mostly the newest, and then few others are looked at.
-    for (const row of rows.reverse()) {
+    for (const row of rows) {
       if (datedMs[row]! < oldestMs) continue;
       const position = { datedMs: datedMs[row]!, id: id[row]! };
       if (newestFirst(after, position) >= 0 || found.push(position) < 2 * wanted) continue;

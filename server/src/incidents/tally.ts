@@ -1,11 +1,10 @@
 import type { IncidentFilter } from '@machiakari/core/api/incident-filter';
 import { HOUR_MS, jstParts } from '@machiakari/core/time';
 import type { Services } from '../services';
+import { CodeCounts } from './memory/code-counts';
 import type { Day } from './memory/days';
-import { Verdicts } from './memory/dictionary';
 import { scan } from './memory/scan';
 import type { Snapshot } from './memory/snapshot';
-import { walkInTurns } from './memory/turns';
 
 /** Counts of incidents. The maps are in no order and hold no zeros. */
 export interface Tally {
@@ -33,37 +32,12 @@ export interface Tally {
 
 const FRAUD_CALL = 'fraud call';
 const MUNICIPALITY_CODES = 100_000;
-const CODES_PER_STEP = 1000;
 
 function add<Key>(counts: Map<Key, number>, key: Key, count: number): void {
   if (count > 0) counts.set(key, (counts.get(key) ?? 0) + count);
 }
 
-/** Counts by code, and remembers which codes came, so that a small area does not pay for a large dictionary. */
-class CodeCounts {
-  private readonly counts: Int32Array;
-  private readonly seen: number[] = [];
-
-  constructor(size: number) {
-    this.counts = new Int32Array(size);
-  }
-
-  take(column: Int32Array, rows: Int32Array): void {
-    for (let at = 0; at < rows.length; at++) {
-      const code = column[rows[at]!]!;
-      if (this.counts[code]!++ === 0) this.seen.push(code);
-    }
-  }
-
-  each(visit: (code: number, count: number) => void): Promise<void> {
-    const steps = Array.from({ length: Math.ceil(this.seen.length / CODES_PER_STEP) }, (_, step) =>
-      this.seen.slice(step * CODES_PER_STEP, (step + 1) * CODES_PER_STEP),
-    );
-    return walkInTurns(steps, (codes) => codes.forEach((code) => visit(code, this.counts[code]!)));
-  }
-}
-
-function startTally({ sorts, places, outfits }: Snapshot, withTowns: boolean) {
+function startTally({ kinds, attributeSets, places, outfits, items }: Snapshot, withTowns: boolean) {
   const tally: Tally = {
     total: 0,
     byCategory: new Map(),
@@ -78,52 +52,54 @@ function startTally({ sorts, places, outfits }: Snapshot, withTowns: boolean) {
     described: 0,
     byItem: new Map(),
   };
-  const bySort = new CodeCounts(sorts.values.length);
-  const byOutfit = new CodeCounts(outfits.values.length);
-  const byPlace = new CodeCounts(withTowns ? places.values.length : 0);
+  const byKind = new CodeCounts(kinds.size);
+  const byAttributeSet = new CodeCounts(attributeSets.size);
+  const byItem = new CodeCounts(items.size);
+  const byPlace = new CodeCounts(withTowns ? places.size : 0);
   const byMunicipality = new CodeCounts(MUNICIPALITY_CODES);
-  const hasHour = new Verdicts(sorts, ({ timePrecision }) => ['minute', 'hour'].includes(timePrecision));
-  const isYearOnly = new Verdicts(sorts, ({ timePrecision }) => timePrecision === 'year');
+  const hasHour = kinds.verdicts(
+    ({ timePrecision }) => timePrecision === 'minute' || timePrecision === 'hour',
+  );
+  const isYearOnly = kinds.verdicts(({ timePrecision }) => timePrecision === 'year');
 
   function take(day: Day, rows: Int32Array): void {
     if (rows.length === 0) return;
-    const { year, month, weekday } = jstParts(day.startMs);
+    const { startMs, datedMs, kind, outfit } = day;
+    const { year, month, weekday } = jstParts(startMs);
     const hours = tally.byWeekdayHour[weekday]!;
     let yearOnly = 0;
     for (let at = 0; at < rows.length; at++) {
       const row = rows[at]!;
-      if (hasHour.passes(day.sort[row]!)) hours[Math.floor((day.datedMs[row]! - day.startMs) / HOUR_MS)]!++;
+      if (hasHour.passes(kind[row]!)) hours[Math.floor((datedMs[row]! - startMs) / HOUR_MS)]!++;
       else {
         tally.unknownHour++;
-        if (isYearOnly.passes(day.sort[row]!)) yearOnly++;
+        if (isYearOnly.passes(kind[row]!)) yearOnly++;
       }
+      if (!outfit[row]) continue;
+      tally.described++;
+      for (const item of outfits.at(outfit[row])) byItem.add(item);
     }
     tally.total += rows.length;
     add(tally.yearOnly, year, yearOnly);
     add(tally.byMonth, `${year}-${String(month).padStart(2, '0')}`, rows.length - yearOnly);
-    bySort.take(day.sort, rows);
-    byOutfit.take(day.outfit, rows);
+    byKind.take(kind, rows);
+    byAttributeSet.take(day.attributeSet, rows);
     byMunicipality.take(day.municipality, rows);
     if (withTowns) byPlace.take(day.place, rows);
   }
 
-  async function finish(): Promise<Tally> {
-    await bySort.each((code, count) => {
-      const { category, sourceId, attributes } = sorts.values[code]!;
-      add(tally.byCategory, category, count);
-      add(tally.bySource, sourceId, count);
-      for (const attribute of attributes) add(tally.byAttribute, attribute, count);
+  function finish(): Tally {
+    byKind.each((code, count) => {
+      add(tally.byCategory, kinds.values[code]!.category, count);
+      add(tally.bySource, kinds.values[code]!.sourceId, count);
     });
-    await byOutfit.each((code, count) => {
-      const items = outfits.values[code];
-      if (items) tally.described += count;
-      for (const item of items ?? []) add(tally.byItem, item, count);
+    byAttributeSet.each((code, count) => {
+      for (const attribute of attributeSets.values[code]!) add(tally.byAttribute, attribute, count);
     });
-    await byMunicipality.each((code, count) =>
-      add(tally.byMunicipality, String(code).padStart(5, '0'), count),
-    );
+    byItem.each((code, count) => add(tally.byItem, items.values[code]!, count));
+    byMunicipality.each((code, count) => add(tally.byMunicipality, String(code).padStart(5, '0'), count));
     const towns = new Map<string, Tally['byTown'][number]>();
-    await byPlace.each((code, count) => {
+    byPlace.each((code, count) => {
       const { municipalityCode, town } = places.values[code]!;
       const key = municipalityCode + (town ?? '');
       towns.set(key, { municipalityCode, town, count: count + (towns.get(key)?.count ?? 0) });
@@ -142,18 +118,31 @@ export async function tallyIncidents(
   const snapshot = await incidents();
   const withTowns = filter.radiusKm !== undefined || filter.area?.length === 5;
   const [fraudCalls, others] = [startTally(snapshot, withTowns), startTally(snapshot, withTowns)];
-  const isFraudCall = new Verdicts(snapshot.sorts, ({ attributes }) => attributes.includes(FRAUD_CALL));
+  const isFraudCall = snapshot.attributeSets.verdicts((attributes) => attributes.includes(FRAUD_CALL));
 
   await scan(snapshot, filter, clock, (day, rows) => {
     let calls = 0;
     for (let at = 0; at < rows.length; at++) {
       const row = rows[at]!;
-      if (!isFraudCall.passes(day.sort[row]!)) continue;
+      if (!isFraudCall.passes(day.attributeSet[row]!)) continue;
       rows[at] = rows[calls]!;
       rows[calls++] = row;
     }
     fraudCalls.take(day, rows.subarray(0, calls));
     others.take(day, rows.subarray(calls));
   });
-  return { fraudCalls: await fraudCalls.finish(), others: await others.finish() };
+  return { fraudCalls: fraudCalls.finish(), others: others.finish() };
+}
+
+/** Only the counts by source, fraud calls included, for a tenth of the work. */
+export async function countBySource(
+  { incidents, clock }: Services,
+  filter: IncidentFilter,
+): Promise<Tally['bySource']> {
+  const snapshot = await incidents();
+  const byKind = new CodeCounts(snapshot.kinds.size);
+  await scan(snapshot, filter, clock, ({ kind }, rows) => byKind.take(kind, rows));
+  const bySource = new Map<number, number>();
+  byKind.each((code, count) => add(bySource, snapshot.kinds.values[code]!.sourceId, count));
+  return bySource;
 }

@@ -2,14 +2,26 @@ import { DAY_MS, JST_OFFSET_MS } from '@machiakari/core/time';
 import { walkInTurns } from './turns';
 
 const MEASURES = ['id', 'datedMs', 'lat', 'lng'] as const;
-const CODES = ['spread', 'municipality', 'sort', 'place', 'outfit', 'text'] as const;
+const CODES = [
+  'municipality',
+  'kind',
+  'attributeSet',
+  'place',
+  'text',
+  'outfit',
+  'listing',
+  'spread',
+] as const;
 const COLUMNS = [...MEASURES, ...CODES];
 
 /** The unit of `spread`, which is how far from its spot an incident's listed towns may lie. */
 export const SPREAD_DEGREES = 0.001;
 
-/** The incidents dated on one day in Japan, column by column and in no order. */
-export type Day = { startMs: number } & Record<(typeof MEASURES)[number], Float64Array> &
+/** The incidents dated on one day in Japan, column by column, from west to east. */
+export type Day = { startMs: number; widestSpread: number } & Record<
+  (typeof MEASURES)[number],
+  Float64Array
+> &
   Record<(typeof CODES)[number], Int32Array>;
 
 /** What some imports have done to the incidents. */
@@ -28,31 +40,41 @@ export class Changes {
 }
 
 function blankDay(startMs: number, length: number): Day {
-  return {
-    startMs,
-    id: new Float64Array(length),
-    datedMs: new Float64Array(length),
-    lat: new Float64Array(length),
-    lng: new Float64Array(length),
-    spread: new Int32Array(length),
-    municipality: new Int32Array(length),
-    sort: new Int32Array(length),
-    place: new Int32Array(length),
-    outfit: new Int32Array(length),
-    text: new Int32Array(length),
-  };
+  const measures = new Float64Array(MEASURES.length * length);
+  const codes = new Int32Array(CODES.length * length);
+  return Object.fromEntries([
+    ...Object.entries({ startMs, widestSpread: 0 }),
+    ...MEASURES.map((name, n) => [name, measures.subarray(n * length, (n + 1) * length)]),
+    ...CODES.map((name, n) => [name, codes.subarray(n * length, (n + 1) * length)]),
+  ]) as Day;
+}
+
+/** A day of these rows, with room after them for `more`. */
+function pick(day: Day, rows: number[], more = 0): Day {
+  const next = blankDay(day.startMs, rows.length + more);
+  for (const name of COLUMNS) {
+    const [from, to] = [day[name], next[name]];
+    for (let row = 0; row < rows.length; row++) to[row] = from[rows[row]!]!;
+  }
+  return next;
 }
 
 function rewrite(day: Day, outdated: Set<number>, arrivals: number[] = []): Day {
   const kept = [...day.id.keys()].filter((row) => !outdated.has(day.id[row]!));
-  const next = blankDay(day.startMs, kept.length + arrivals.length / COLUMNS.length);
+  const all = pick(day, kept, arrivals.length / COLUMNS.length);
   COLUMNS.forEach((name, offset) => {
-    const [from, to] = [day[name], next[name]];
-    let row = 0;
-    for (const former of kept) to[row++] = from[former]!;
-    for (let at = offset; at < arrivals.length; at += COLUMNS.length) to[row++] = arrivals[at]!;
+    const column = all[name];
+    let row = kept.length;
+    for (let at = offset; at < arrivals.length; at += COLUMNS.length) column[row++] = arrivals[at]!;
   });
-  return next;
+
+  const { lng, spread } = all;
+  const sorted = pick(
+    all,
+    [...lng.keys()].sort((a, b) => lng[a]! - lng[b]!),
+  );
+  sorted.widestSpread = spread.reduce((widest, one) => Math.max(widest, one), 0);
+  return sorted;
 }
 
 function holdsAny({ id }: Day, ids: Set<number>, least: number): boolean {

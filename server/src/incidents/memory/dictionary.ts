@@ -8,6 +8,10 @@ export class Dictionary<Value> {
     this.read = read;
   }
 
+  get size(): number {
+    return this.values.length;
+  }
+
   codeOf(key: string): number {
     let code = this.codes.get(key);
     if (code === undefined) {
@@ -16,24 +20,26 @@ export class Dictionary<Value> {
     }
     return code;
   }
+
+  verdicts(test: (value: Value) => boolean): Verdicts {
+    return new Verdicts(this.size, (code) => test(this.values[code]!));
+  }
 }
 
-const PASSED = 1;
-const FAILED = 2;
+const FAILED = 1;
+const PASSED = 2;
 
-/** One search's test of a dictionary's values. A value is tested when a row first shows it. */
-export class Verdicts<Value> {
-  private readonly values: Value[];
-  private readonly test: (value: Value) => boolean;
+/** One search's test of a column's codes. A code is tested when a row first shows it. */
+export class Verdicts {
   private readonly known: Uint8Array;
+  private readonly test: (code: number) => boolean;
 
-  constructor({ values }: Dictionary<Value>, test: (value: Value) => boolean) {
-    this.values = values;
+  constructor(size: number, test: (code: number) => boolean) {
+    this.known = new Uint8Array(size);
     this.test = test;
-    this.known = new Uint8Array(values.length);
   }
 
   passes(code: number): boolean {
-    return (this.known[code] ||= this.test(this.values[code]!) ? PASSED : FAILED) === PASSED;
+    return (this.known[code] ||= this.test(code) ? PASSED : FAILED) === PASSED;
   }
 }

@@ -1,16 +1,14 @@
 import type { Database } from '../../db/connect';
 import { latestSeq } from '../import-order';
-import { applyChanges } from './days';
-import { emptySnapshot, readChanges } from './read-changes';
+import { emptySnapshot } from './encode';
+import { readChanges } from './read-changes';
 import type { Snapshot } from './snapshot';
 
 async function catchUp(database: Database, held: Snapshot): Promise<Snapshot> {
   const latest = await latestSeq(database.db);
   if (latest === held.seq) return held;
   // The sequence only runs backwards in a database that has been restored.
-  const base = latest < held.seq ? emptySnapshot() : held;
-  const { seq, changes } = await readChanges(database, base);
-  return { ...base, seq, days: await applyChanges(base.days, changes) };
+  return readChanges(database, latest < held.seq ? emptySnapshot() : held);
 }
 
 /** Each call gives a snapshot that holds every import committed before the call. */

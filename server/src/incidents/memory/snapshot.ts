@@ -1,35 +1,33 @@
-import type { TimePrecision, ListedTown } from '@machiakari/core/api/incidents';
+import type { TimePrecision } from '@machiakari/core/api/incidents';
 import type { Day } from './days';
 import type { Dictionary } from './dictionary';
+import type { Lists } from './lists';
+import type { Texts } from './texts';
 
-export interface Sort {
+export interface Kind {
   category: string;
-  attributes: string[];
   sourceId: number;
   timePrecision: TimePrecision;
 }
 
-export interface Whereabouts {
-  municipalityCode: string;
-  town: string | null;
-  towns: ListedTown[];
-  /** Folded, for keywords. */
-  address: string;
-}
-
-/** They only grow, so one snapshot hands them on to the next. */
-export interface Dictionaries {
-  sorts: Dictionary<Sort>;
-  places: Dictionary<Whereabouts>;
-  /** Avatar item ids; null where nobody is described. */
-  outfits: Dictionary<string[] | null>;
-  /** Title and summary, folded. */
-  texts: Dictionary<string>;
-}
-
-/** Every incident that is not withdrawn, as of one import. It never changes, so a search may pause over it. */
-export interface Snapshot extends Dictionaries {
+/**
+ * Every incident that is not withdrawn, as of one import. Its days never change, so a search may pause over them.
+ * The rest says what their codes mean. It only grows, and one snapshot hands it on to the next.
+ */
+export interface Snapshot {
   seq: number;
   /** Newest first. */
   days: readonly Day[];
+  kinds: Dictionary<Kind>;
+  attributeSets: Dictionary<string[]>;
+  places: Dictionary<{ municipalityCode: string; town: string | null }>;
+  /** Under the codes of `places`. */
+  addresses: Texts;
+  /** Title and summary. */
+  texts: Texts;
+  /** The latitude and longitude of one listed town after another. */
+  listings: Lists;
+  /** Codes of `items`. */
+  outfits: Lists;
+  items: Dictionary<string>;
 }
