@@ -1,7 +1,11 @@
+import { once } from 'node:events';
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
+import { json } from 'node:stream/consumers';
+import { takeLease } from '@machiakari/server/sources/lease';
 import { expect, test } from 'vitest';
-import { admin, ROOT } from '../../support/processes';
+import { admin, ROOT, spawnProgram } from '../../support/processes';
+import { bearsOn } from '../../support/publisher-site';
 import { setUpSources } from './support';
 
 const scene = setUpSources();
@@ -65,6 +69,16 @@ test("an operator adds a city's feed, runs it beside failing sources, and sees i
   expect(await scene.health()).toEqual([]);
   expect(await scene.incidents()).not.toEqual([]);
 }, 180_000);
+
+test('a run by hand waits for another process to let go of the source', async () => {
+  const { site, server } = scene;
+  await site.addTable(server, 'bears', bearsOn('2025-05-03'));
+  const lease = await takeLease({ ...server.services, clock: () => new Date() }, 'bears', false);
+  const command = spawnProgram('server/src/admin.ts', ['sources', 'run', '--json'], server.env);
+  expect(String(await once(command.stderr, 'data'))).toContain('waiting for another process');
+  await lease.release({});
+  expect(await json(command.stdout)).toMatchObject([{ id: 'bears', added: 1, failure: null }]);
+});
 
 test.each([
   ['mine', ['--every', 'often'], /30m, 6h or 1d/],

@@ -115,6 +115,10 @@ test('a period is whole only where files for all of it are loaded', async () => 
   expect(await covering('2019-01-01', '2019-06-01', ['fraud'], '13')).toMatchObject([{ whole: false }]);
   expect(await covering('2020-01-01', '2021-01-01')).toEqual([]);
   expect(await covering('2019-01-01', '2020-01-01', [], '19')).toEqual([]);
+
+  await load(tableText('theft.csv').replaceAll('ひったくり', '自転車盗').replaceAll('2019', '2021'));
+  expect(await covering('2021-01-01', '2022-01-01', ['theft'])).toMatchObject([{ whole: true }]);
+  expect(await covering('2021-01-01', '2022-01-01', ['snatch_theft'])).toMatchObject([{ whole: false }]);
 });
 
 test('the tallies equal a count of the incidents after any additions, changes and withdrawals', async () => {

@@ -40,7 +40,7 @@ begin
       select source_id, facet collate "C", left(municipality_code, 2) as prefecture_code, value collate "C",
         sum(records) * $1 as records, max(newest_at) filter (where $1 > 0) as newest_at
       from counted, lateral (values
-        ('municipality', municipality_code), ('category', category), ('edition', edition),
+        ('municipality', municipality_code), ('category', category), ('edition', category || ' ' || edition),
         ('month', to_char(month, 'YYYY-MM'))) as facets (facet, value)
       where value is not null group by 1, 2, 3, 4
     ), former as (

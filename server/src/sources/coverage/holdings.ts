@@ -59,9 +59,12 @@ export function timesHeld({ month }: Holdings, length = 7): string[] {
   return [...counts].flatMap(([time, count]) => (count >= usual * STRAY_SHARE ? time : [])).sort();
 }
 
-/** An edition is named by its offence and year: "ひったくり 2019". */
-export function editionsHeld({ edition }: Holdings): { part: string; year: number }[] {
-  return edition.map(({ value }) => ({ part: value.slice(0, -5), year: Number(value.slice(-4)) }));
+/** An edition is tallied by its category, offence and year: "snatch_theft ひったくり 2019". */
+export function editionsHeld({ edition }: Holdings): { category: string; part: string; year: number }[] {
+  return edition.map(({ value }) => {
+    const [category = '', part = '', year] = value.split(' ');
+    return { category, part, year: Number(year) };
+  });
 }
 
 export function yearsHeld(holdings: Holdings): number[] {

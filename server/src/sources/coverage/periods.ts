@@ -29,12 +29,16 @@ const between = (first: number, last: number) => (value: number) => value >= fir
 const fills = (values: number[], first: number, last: number) =>
   new Set(values.filter(between(first, last))).size === last - first + 1;
 
-function covering({ name, kind, holdings }: Profile, { start, end }: Period): CoveringSource[] {
+function covering(
+  { name, kind, holdings }: Profile,
+  { start, end }: Period,
+  isWanted: (category: string) => boolean,
+): CoveringSource[] {
   const stored = holdings.month.map(({ value }) => monthNumber(value));
   const first = start ? monthNumber(start) : Math.min(...stored);
   const last = end ? monthNumber(end.getTime() - 1) : Math.max(...stored);
-  if (!stored.some(between(first, last))) return [];
   const categories = holdings.category.map(({ value }) => value).sort();
+  if (!stored.some(between(first, last)) || !categories.some(isWanted)) return [];
 
   if (kind !== 'yearly') {
     // The newest month may be thin only because it has just begun.
@@ -42,10 +46,14 @@ function covering({ name, kind, holdings }: Profile, { start, end }: Period): Co
     return [{ name, kind, categories, parts: [], whole: fills(held, first, last) }];
   }
   const years = [Math.floor(first / 12), Math.floor(last / 12)] as const;
-  const editions = editionsHeld(holdings).filter(({ year }) => between(...years)(year));
+  const editions = editionsHeld(holdings).filter(
+    ({ category, year }) => isWanted(category) && between(...years)(year),
+  );
   const parts = [...new Set(editions.map(({ part }) => part))].sort();
   const whole =
-    fills(yearsHeld(holdings), ...years) && editions.length === parts.length * (years[1] - years[0] + 1);
+    holdings.edition.length > 0
+      ? editions.length / parts.length === years[1] - years[0] + 1
+      : fills(yearsHeld(holdings), ...years);
   return [{ name, kind, categories, parts, whole }];
 }
 
@@ -55,11 +63,8 @@ export async function sourcesCovering(
   { area, categories }: { area?: string; categories?: string[] },
   period: Period,
 ): Promise<CoveringSource[]> {
+  const isWanted = (category: string) => !categories?.length || categories.includes(category);
   return (await profilesFor(db, area))
-    .filter(
-      ({ holdings }) =>
-        !categories?.length || holdings.category.some(({ value }) => categories.includes(value)),
-    )
-    .flatMap((profile) => covering(profile, period))
+    .flatMap((profile) => covering(profile, period, isWanted))
     .sort((a, b) => a.name.ja.localeCompare(b.name.ja));
 }

@@ -1,7 +1,8 @@
 import type { Source } from '@machiakari/core/api/sources';
 import type { Db } from '../../db/connect';
-import { TRAFFIC_SOURCE } from '../../ingest/traffic/reader';
+import { PUBLISHERS } from '../../ingest/sightings/publishers';
 import { theftSourceOf } from '../../ingest/theft/reader';
+import { TRAFFIC_SOURCE } from '../../ingest/traffic/reader';
 import { allAreas } from '../../places/areas';
 import { lazy } from '../../places/lazy';
 import type { Definition } from '../definitions';
@@ -30,6 +31,10 @@ const yearlySources = lazy((): Facts[] => [
     })),
 ]);
 
+const OTHER_KNOWN_SOURCES: Facts[] = [
+  { options: PUBLISHERS.sapporo, nameEn: 'Sapporo bear sightings', area: '01100' },
+];
+
 /** Every source that is enabled or has records, and reports on any of the area with this JIS code. */
 export async function profilesFor(db: Db, area?: string): Promise<Profile[]> {
   const [schedules, stored] = await Promise.all([listSchedules(db), loadHoldings(db, area)]);
@@ -39,9 +44,10 @@ export async function profilesFor(db: Db, area?: string): Promise<Profile[]> {
 
   return [...new Set([...enabled, ...stored.keys()])]
     .map((name): Profile => {
-      const schedule = schedules.find(({ definition }) => definition.options.sourceName === name);
-      const yearly = yearlySources().find(({ options }) => options.sourceName === name);
-      const facts = yearly ?? schedule?.definition;
+      const isIt = ({ options }: Facts) => options.sourceName === name;
+      const schedule = schedules.find(({ definition }) => isIt(definition));
+      const yearly = yearlySources().find(isIt);
+      const facts = yearly ?? schedule?.definition ?? OTHER_KNOWN_SOURCES.find(isIt);
       const holdings = stored.get(name) ?? NO_HOLDINGS;
       const kind = yearly ? 'yearly' : enabled.includes(name) ? 'feed' : 'imported';
       // A few of a national source's files, imported by hand, do not cover the country.
