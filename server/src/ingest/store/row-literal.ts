@@ -21,3 +21,16 @@ export function fieldLiteral(value: ColumnValue): string {
   // `String` would put each number's text in a cache, from which only a full garbage collection frees it.
   return typeof value === 'number' ? JSON.stringify(value) : String(value);
 }
+
+/** Writes the same columns of row after row. Most values repeat those of the row before, and are quoted only once. */
+export function fieldsWriter(): (values: ColumnValue[]) => string {
+  let previous: ColumnValue[] | undefined;
+  const literals: string[] = [];
+  return (values) => {
+    for (let index = 0; index < values.length; index++) {
+      if (!previous || values[index] !== previous[index]) literals[index] = fieldLiteral(values[index]);
+    }
+    previous = values;
+    return literals.join();
+  };
+}

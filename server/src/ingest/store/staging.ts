@@ -6,7 +6,7 @@ import { beginImport } from '../../incidents/import-order';
 import type { IncidentRecord } from '../reader';
 import { Batch } from './batch';
 import { PLACE_COLUMNS, REPORT_COLUMNS, type Content } from './content';
-import { fieldLiteral } from './row-literal';
+import { fieldsWriter } from './row-literal';
 import { lockSources } from './sources';
 import { insertEarly, type Stamp } from './write';
 
@@ -31,6 +31,8 @@ export class Staging {
   /** What marks the bulk rows that are already among the incidents. */
   earlyStamp: Stamp | undefined;
   private bulkSource: string | undefined;
+  private readonly writeContent = fieldsWriter();
+  private readonly writeIdentity = fieldsWriter();
   private batch = new Batch();
   private sent = new Batch();
   private sending: Promise<unknown> | undefined;
@@ -58,15 +60,14 @@ export class Staging {
   add(record: IncidentRecord, content: Content, document: number, counted: boolean): void {
     const { sourceName, key, formerKeys, versioned, bulk } = record;
     const isNews = !record.quiet && !isHistory(record, this.now);
-    const fields = CONTENT_COLUMNS.map((column) => fieldLiteral(content[column]));
-    fields.push(fieldLiteral(content.year_start), HASH_MARK);
-    fields.push(
-      ...[sourceName, key, formerKeys, versioned, bulk, isNews, ++this.size, document, counted].map(
-        fieldLiteral,
-      ),
+    const values = CONTENT_COLUMNS.map((column) => content[column]);
+    values.push(content.year_start);
+    const identity = [sourceName, key, formerKeys, versioned, bulk, isNews, ++this.size, document, counted];
+    const opening = this.batch.length > 0 ? ROW_BREAK : '';
+    this.batch.append(
+      `${opening}(${this.writeContent(values)},${HASH_MARK},${this.writeIdentity(identity)})`,
     );
 
-    this.batch.append(`${this.batch.length > 0 ? ROW_BREAK : ''}(${fields.join()})`);
     if (counted) this.rows++;
     if (bulk) this.bulkSource = sourceName;
     this.hasEditions ||= record.edition !== undefined;
@@ -88,7 +89,7 @@ export class Staging {
     [this.batch, this.sent] = [this.sent, this.batch];
     const rows = sql`
       select * from unnest(array(
-        select replace(literal, ${HASH_MARK}, md5(split_part(literal, ${HASH_MARK}, 1)))::staged
+        select replace(literal, ${HASH_MARK}, hashtextextended(split_part(literal, ${HASH_MARK}, 1), 0)::text)::staged
         from string_to_table(${this.sent.take()}, ${ROW_BREAK}) as literal))`;
     this.sending = this.earlyStamp
       ? insertEarly(this.tx, rows, this.earlyStamp)
