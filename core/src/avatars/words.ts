@@ -43,7 +43,7 @@ function heightWords(height: Span): Localised {
   return { ja: `身長${ja}cmくらい`, en: `${en} cm tall` };
 }
 
-const capitalised = (text: string) => text.charAt(0).toUpperCase() + text.slice(1);
+export const capitalised = (text: string) => text.charAt(0).toUpperCase() + text.slice(1);
 const listed = (words: string[], language: Language) =>
   capitalised(words.join(language === 'ja' ? '、' : ', '));
 

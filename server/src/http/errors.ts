@@ -33,13 +33,17 @@ function toRefusal(error: FastifyError | Refusal): Refusal {
   return isConnectionFailure(error) ? refusals.unavailable() : refusals.failed();
 }
 
-/** Answers every failure as `{code, message}`. */
-export function sendFailure(error: FastifyError | Refusal, request: FastifyRequest, reply: FastifyReply) {
+/** Logs a failure and sets the reply's status. The body is left to the caller. */
+export function recordFailure(error: FastifyError | Refusal, request: FastifyRequest, reply: FastifyReply) {
   const refusal = toRefusal(error);
   if (refusal.status >= 500) request.log.error({ err: error.cause ?? error }, 'request failed');
   if (refusal.retryAfterSeconds) reply.header('retry-after', refusal.retryAfterSeconds);
-  return reply
-    .status(refusal.status)
-    .type('application/json')
-    .send(refusal.bodyIn(languageOf(request)));
+  reply.status(refusal.status);
+  return refusal;
+}
+
+/** Answers every failure as `{code, message}`. */
+export function sendFailure(error: FastifyError | Refusal, request: FastifyRequest, reply: FastifyReply) {
+  const refusal = recordFailure(error, request, reply);
+  return reply.type('application/json').send(refusal.bodyIn(languageOf(request)));
 }

@@ -1,13 +1,11 @@
 /** @jsxRuntime automatic */
 /** @jsxImportSource preact */
-import { lanternSvg } from '@machiakari/core/lantern';
+import { FONT_SHEETS } from '@machiakari/core/typeface';
 import type { FastifyReply } from 'fastify';
 import type { ComponentChildren } from 'preact';
 import { renderToString } from 'preact-render-to-string';
 import { lookOf, paramsOf } from './look';
-import { PAGE_STYLES } from './styles';
-
-const MARK = `data:image/svg+xml,${encodeURIComponent(lanternSvg({ groundRadius: 24, scale: 0.78 }))}`;
+import { MARK, PAGE_STYLES } from './styles';
 
 const WORDS = {
   ja: {
@@ -35,15 +33,17 @@ const WORDS = {
 interface PageContent {
   title: string;
   summary?: string;
+  /** The address that search engines list, and that phones' browsers prefer when sharing the page. */
+  canonical?: string;
   /** The page's own CSS. It is written out as it is, so it must never hold anything from a request. */
   styles?: string;
   body: ComponentChildren;
 }
 
-/** Answers with a page in the product's frame. It needs no script and loads nothing from anywhere. */
+/** Answers with a page in the product's frame. It needs no script and loads nothing but the typeface. */
 export function sendPage(
   reply: FastifyReply,
-  { title, summary, styles = '', body }: PageContent,
+  { title, summary, canonical, styles = '', body }: PageContent,
 ): FastifyReply {
   const { language, chosen, link } = lookOf(reply.request);
   const words = WORDS[language];
@@ -56,6 +56,7 @@ export function sendPage(
         <meta charset="utf-8" />
         <meta name="viewport" content="width=device-width, initial-scale=1" />
         <title>{`${title} | ${words.name}`}</title>
+        {canonical && <link rel="canonical" href={canonical} />}
         <link rel="icon" href={MARK} />
         <style dangerouslySetInnerHTML={{ __html: PAGE_STYLES + styles }} />
       </head>
@@ -83,6 +84,10 @@ export function sendPage(
             </a>
           ))}
         </footer>
+        {/* Last, so that the page is painted without waiting for them. */}
+        {FONT_SHEETS.map((href) => (
+          <link key={href} rel="stylesheet" href={href} />
+        ))}
       </body>
     </html>
   );

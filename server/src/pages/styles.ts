@@ -1,4 +1,8 @@
 import { FAMILY_HUES, PALETTES, type ThemeName } from '@machiakari/core/colours';
+import { lanternSvg } from '@machiakari/core/lantern';
+import { BROWSER_FONTS } from '@machiakari/core/typeface';
+
+export const MARK = `data:image/svg+xml,${encodeURIComponent(lanternSvg({ groundRadius: 24, scale: 0.78 }))}`;
 
 /** The app's colours as variables, such as `--secondaryText`, and each category family's hue, such as `--people`. */
 function colours(theme: ThemeName): string {
@@ -6,14 +10,21 @@ function colours(theme: ThemeName): string {
   return `color-scheme: ${theme}; ${variables.map(([name, colour]) => `--${name}: ${colour};`).join(' ')}`;
 }
 
-export const PAGE_STYLES = `
+const THEMES = `
 :root { ${colours('light')} }
 :root[data-theme=dark] { ${colours('dark')} }
 @media (prefers-color-scheme: dark) { :root:not([data-theme=light]) { ${colours('dark')} } }
+`;
 
+/** For what the web version's page shows until its script has arrived. */
+export const OPENING_STYLES = `${THEMES}
+#opening { flex: 1; background: var(--page) url("${MARK}") center / 88px no-repeat; }
+`;
+
+export const PAGE_STYLES = `${THEMES}
 * { box-sizing: border-box; }
 body { max-width: 720px; margin: 0 auto; padding: 4px 16px 24px; background: var(--page); color: var(--text);
-  font: 0.9375rem/1.7 "BIZ UDPGothic", system-ui, sans-serif; overflow-wrap: anywhere; -webkit-text-size-adjust: 100%; }
+  font: 0.9375rem/1.7 ${BROWSER_FONTS}; overflow-wrap: anywhere; -webkit-text-size-adjust: 100%; }
 a { color: var(--brandText); }
 :focus-visible { outline: 2px solid var(--brandText); outline-offset: 2px; }
 h1 { margin: 0; font-size: 1.5rem; line-height: 1.3; }
@@ -26,7 +37,7 @@ small, .secondary { color: var(--secondaryText); font-size: 0.8125rem; }
 body > header, body > footer { display: flex; flex-wrap: wrap; align-items: center; gap: 0 18px; }
 body > header { justify-content: space-between; }
 body > footer { margin-top: 28px; border-top: 1px solid var(--hairline); font-size: 0.8125rem; }
-body > header a, body > footer a { display: flex; align-items: center; gap: 8px; min-height: 48px; }
+body > header a, body > footer a { display: flex; align-items: center; gap: 8px; min-height: 44px; }
 .brand { color: var(--text); font-weight: bold; text-decoration: none; }
 .band { margin-bottom: 14px; padding: 16px 20px; border-radius: 26px; background: var(--tint); }
 .band p { margin: 2px 0 0; }
