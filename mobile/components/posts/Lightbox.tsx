@@ -1,8 +1,10 @@
 import { Image } from 'expo-image';
-import { Modal, StyleSheet, View } from 'react-native';
+import { StatusBar } from 'expo-status-bar';
+import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Cover } from '@/components/ui/Cover';
 import { RoundButton } from '@/components/ui/RoundButton';
 import { commonWords } from '@/constants/i18n/common';
 import { postWords } from '@/constants/i18n/posts';
@@ -38,14 +40,9 @@ export function Lightbox({ photo, onClose }: { photo: AnyPhoto; onClose: () => v
     .onEnd(() => [x, y].forEach((offset) => offset.set(withTiming(0))));
 
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={words.photo}
-      onRequestClose={onClose}
-    >
-      {/* On Android a Modal is a window of its own, which the app's root for gestures does not reach. */}
+    <Cover label={words.photo} onClose={onClose}>
+      <StatusBar style="light" />
+      {/* On Android a cover is a window of its own, which the app's root for gestures does not reach. */}
       <GestureHandlerRootView style={styles.room}>
         <GestureDetector gesture={Gesture.Simultaneous(pinch, drag)}>
           <Animated.View style={[StyleSheet.absoluteFill, held]}>
@@ -62,7 +59,7 @@ export function Lightbox({ photo, onClose }: { photo: AnyPhoto; onClose: () => v
           <RoundButton floating icon="close" label={close} onPress={onClose} />
         </View>
       </GestureHandlerRootView>
-    </Modal>
+    </Cover>
   );
 }
 

@@ -36,12 +36,13 @@ export function AppFrame({ children }: PropsWithChildren) {
   const base = theme.name === 'dark' ? DarkTheme : DefaultTheme;
   return (
     <GestureHandlerRootView>
+      {/* First, so that a screen's own comes later and wins. */}
+      <StatusBar style={theme.name === 'dark' ? 'light' : 'dark'} />
       <ThemeProvider value={{ ...base, colors: { ...base.colors, background: theme.page } }}>
         {children}
       </ThemeProvider>
       {member && <BackgroundWork />}
       <ToastLayer />
-      <StatusBar style={theme.name === 'dark' ? 'light' : 'dark'} />
     </GestureHandlerRootView>
   );
 }

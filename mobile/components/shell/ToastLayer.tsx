@@ -1,5 +1,6 @@
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { FullWindowOverlay } from 'react-native-screens';
 import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
 import { GUTTER, TAB_BAR } from '@/constants/metrics';
@@ -17,8 +18,12 @@ export function ToastLayer() {
     toast?.action?.onPress();
   }
 
-  return (
-    <View role="status" style={[styles.layer, { bottom: bottom + TAB_BAR.height + 2 * TAB_BAR.lift }]}>
+  const layer = (
+    <View
+      role="status"
+      collapsable={false}
+      style={[styles.layer, { bottom: bottom + TAB_BAR.height + 2 * TAB_BAR.lift }]}
+    >
       {toast && (
         <View style={[styles.toast, !toast.action && styles.untouchable]}>
           <Text style={styles.text}>{toast.text}</Text>
@@ -26,6 +31,14 @@ export function ToastLayer() {
         </View>
       )}
     </View>
+  );
+  if (Platform.OS !== 'ios' || !toast) return layer;
+
+  // On iOS a sheet lies above the app's root. An overlay is above whatever was there when it was mounted.
+  return (
+    <FullWindowOverlay key={toast.text} unstable_accessibilityContainerViewIsModal={false}>
+      {layer}
+    </FullWindowOverlay>
   );
 }
 

@@ -1,13 +1,8 @@
 import { StatusBar } from 'expo-status-bar';
 import { useRef, type PropsWithChildren } from 'react';
-import {
-  KeyboardAvoidingView,
-  ScrollView,
-  useWindowDimensions,
-  View,
-  type LayoutChangeEvent,
-} from 'react-native';
+import { ScrollView, useWindowDimensions, View, type LayoutChangeEvent } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { AboveKeyboard } from '@/components/ui/AboveKeyboard';
 import { LanternMark } from '@/components/ui/LanternMark';
 import { RoundButton } from '@/components/ui/RoundButton';
 import { Text } from '@/components/ui/Text';
@@ -41,7 +36,7 @@ export function SignInFrame({ children }: PropsWithChildren) {
   }
 
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.screen}>
+    <AboveKeyboard style={styles.screen}>
       <StatusBar style="dark" />
       <View style={[styles.amber, { height: top }]} />
       <ScrollView
@@ -69,7 +64,7 @@ export function SignInFrame({ children }: PropsWithChildren) {
           <View style={styles.form}>{children}</View>
         </View>
       </ScrollView>
-    </KeyboardAvoidingView>
+    </AboveKeyboard>
   );
 }
 

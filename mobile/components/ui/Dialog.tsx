@@ -1,11 +1,13 @@
 import type { PropsWithChildren, ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, ScrollView, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { commonWords } from '@/constants/i18n/common';
 import { GUTTER } from '@/constants/metrics';
 import { themed, useStyles } from '@/hooks/use-theme';
 import { useWords } from '@/hooks/use-words';
+import { AboveKeyboard } from './AboveKeyboard';
 import { Button, type Action } from './Button';
+import { Cover } from './Cover';
 import { FailureNotice } from './Notice';
 import { RoundButton } from './RoundButton';
 import { Text } from './Text';
@@ -23,14 +25,8 @@ export function Dialog({ title, onClose, footer, children }: PropsWithChildren<P
   const words = useWords(commonWords);
   const { top, bottom } = useSafeAreaInsets();
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      onRequestClose={onClose}
-    >
-      <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
+    <Cover label={title} onClose={onClose}>
+      <AboveKeyboard style={styles.scrim}>
         <View style={[styles.dialog, { marginTop: top + GUTTER, marginBottom: bottom + GUTTER }]}>
           <View style={styles.head}>
             <Text kind="section" role="heading" style={styles.title}>
@@ -43,8 +39,8 @@ export function Dialog({ title, onClose, footer, children }: PropsWithChildren<P
           </ScrollView>
           {footer && <View style={styles.footer}>{footer}</View>}
         </View>
-      </KeyboardAvoidingView>
-    </Modal>
+      </AboveKeyboard>
+    </Cover>
   );
 }
 

@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 import { commonWords } from '@/constants/i18n/common';
+import { useAnnouncement } from '@/hooks/use-announcement';
 import { themed, useStyles } from '@/hooks/use-theme';
 import { useFailureText, useWords } from '@/hooks/use-words';
 import { Button, type Action } from './Button';
@@ -16,6 +17,7 @@ interface Props {
 /** A remark within a screen, with at most one thing to do about it. */
 export function Notice({ text, icon, warning, action }: Props) {
   const styles = useStyles(sheets);
+  useAnnouncement(warning ? text : null);
   return (
     <View role={warning ? 'alert' : undefined} style={[styles.notice, warning && styles.warning]}>
       <View style={styles.remark}>

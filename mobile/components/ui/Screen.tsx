@@ -1,18 +1,19 @@
 import type { PropsWithChildren, ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { COLUMN, GUTTER } from '@/constants/metrics';
 import { useBottomClearance } from '@/hooks/use-bottom-clearance';
 import { themed, useStyles } from '@/hooks/use-theme';
+import { AboveKeyboard } from './AboveKeyboard';
 import { HeaderBand, type HeaderProps } from './HeaderBand';
 
 /** A page under its header, clear of the keyboard. Its child is usually a `RowList` or a `ScrollBody`. */
 export function Screen({ children, ...header }: PropsWithChildren<HeaderProps>) {
   const styles = useStyles(sheets);
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.screen}>
+    <AboveKeyboard style={styles.screen}>
       <HeaderBand {...header} />
       {children}
-    </KeyboardAvoidingView>
+    </AboveKeyboard>
   );
 }
 

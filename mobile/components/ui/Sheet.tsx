@@ -80,7 +80,11 @@ export function Sheet({ title, summary, leading, children }: PropsWithChildren<P
               </View>
             </View>
           </GestureDetector>
-          <ScrollView tabIndex={0} contentContainerStyle={[styles.body, { paddingBottom: bottom + GUTTER }]}>
+          <ScrollView
+            tabIndex={0}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={[styles.body, { paddingBottom: bottom + GUTTER }]}
+          >
             {children}
           </ScrollView>
         </View>
