@@ -19,8 +19,9 @@ export function guardRoutes(api: Api, { db }: Services): void {
   api.decorateRequest('viewer', null);
   api.addHook('preParsing', async (request, reply) => {
     const { access } = request.routeOptions.config;
+    // iOS keeps a request beside its cached reply, and so would write the token to disk outside the keychain.
+    if (access || request.headers.authorization) reply.header('cache-control', 'no-store');
     if (!access) return;
-    reply.header('cache-control', 'no-store');
 
     const token = /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
     if (!token && access === 'optional') return;

@@ -125,6 +125,11 @@ test.each(ROUTES)('%s: guest %i, another member %i, moderator %i', async (route,
     expect(JSON.stringify(replies)).not.toContain(secret);
 });
 
+test('no cache may keep the reply to a request with a token, even on an open route', async () => {
+  const { headers } = await (await server.signIn()).get(`/incidents?${HERE}&radiusKm=1`);
+  expect(headers.get('cache-control')).toBe('no-store');
+});
+
 test('the table holds every route of the API', async () => {
   const shape = (route) => route.replace(/\?.*/, '').replace(/{\w+}/g, '{}');
   const { paths } = (await server.guest.get('/openapi.json')).body;
