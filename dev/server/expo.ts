@@ -10,8 +10,7 @@ const WITHOUT_NETWORK = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', EXPO_UNSTAB
 
 type Workspace = 'dev' | 'mobile';
 
-export const folderOf = (workspace: Workspace) =>
-  fileURLToPath(new URL(`../../${workspace}`, import.meta.url));
+const folderOf = (workspace: Workspace) => fileURLToPath(new URL(`../../${workspace}`, import.meta.url));
 
 export function spawnExpo(workspace: Workspace, args: string[], options: SpawnOptions = {}): ChildProcess {
   return spawn(process.execPath, [EXPO_CLI, ...args], {

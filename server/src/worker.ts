@@ -6,7 +6,7 @@ import { postJobs } from './posts/jobs';
 import type { Services } from './services';
 import { sourceJobs } from './sources/jobs';
 
-export function allJobs(services: Services): Required<Jobs> {
+function allJobs(services: Services): Required<Jobs> {
   const subjects = [alertJobs, authJobs, postJobs, sourceJobs].map((jobs) => jobs(services));
   return {
     tasks: Object.fromEntries(subjects.flatMap(({ tasks }) => Object.entries(tasks))),

@@ -1,5 +1,5 @@
 /** Sends requests to the API at `url`. */
-export function overHttp(url) {
+function overHttp(url) {
   return async ({ method, address, body, headers }) => {
     const json = body !== undefined && !(body instanceof FormData || body instanceof URLSearchParams);
     const response = await fetch(new URL(address, url), {

@@ -4,7 +4,7 @@ import { Refusal } from '../refusal';
 import { foldTyping } from '../text';
 import { saying } from './common';
 
-export const ROLES = ['member', 'moderator'] as const;
+const ROLES = ['member', 'moderator'] as const;
 export type Role = (typeof ROLES)[number];
 
 // The HTML pattern, because carriers in Japan issued addresses such as a..b@docomo.ne.jp that stricter ones refuse.

@@ -5,14 +5,14 @@ import { instantSchema } from './common';
 export const LOCATION_PRECISIONS = ['point', 'town', 'city'] as const;
 export type LocationPrecision = (typeof LOCATION_PRECISIONS)[number];
 
-export const TIME_PRECISIONS = ['minute', 'hour', 'day', 'year', 'unknown'] as const;
+const TIME_PRECISIONS = ['minute', 'hour', 'day', 'year', 'unknown'] as const;
 export type TimePrecision = (typeof TIME_PRECISIONS)[number];
 
 /** What later word from the source has made of a record. A withdrawn one is never served. */
 export const RECORD_STATES = ['active', 'corrected', 'resolved', 'lifted', 'withdrawn'] as const;
 export type RecordState = (typeof RECORD_STATES)[number];
 
-export const listedTownSchema = z.object({
+const listedTownSchema = z.object({
   name: z.string(),
   nameEn: z.string(),
   lat: z.number(),

@@ -13,7 +13,7 @@ export const ALERT_LIMITS = {
 
 export const DEFAULT_TIME_ZONE = 'Asia/Tokyo';
 
-export const notificationSchema = z.object({
+const notificationSchema = z.object({
   id: z.uuid(),
   userId: z.string(),
   watchId: z.uuid(),
@@ -51,7 +51,9 @@ export const inboxQuerySchema = pageQuerySchema.extend({ since: optionalParam(si
 export type InboxQuery = z.infer<typeof inboxQuerySchema>;
 
 export const inboxPageSchema = pageSchema(notificationSchema).extend({
-  alerts: z.array(alertSchema).describe('Oldest first. Empty without since, and after the first page'),
+  alerts: z
+    .array(alertSchema)
+    .describe('Oldest first. Without since, those of the last 10 minutes. Empty after the first page'),
   badge: z.number().int().describe('The unseen counts of the watches in push and badge mode, added up'),
   unread: z.number().int(),
   since: z.string().describe('Pass it back to get only what is new'),

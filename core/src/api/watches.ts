@@ -21,7 +21,7 @@ export type NotifyMode = (typeof NOTIFY_MODES)[number];
 export const EMAIL_MODES = ['off', 'instant', 'digest'] as const;
 export type EmailMode = (typeof EMAIL_MODES)[number];
 
-export const watchNameSchema = textSchema
+const watchNameSchema = textSchema
   .max(1000)
   .overwrite((name) => name.replace(/[\t-\r\u2028\u2029]+/g, ' ').trim())
   .refine((name) => name !== '', saying({ ja: '名前を入力してください。', en: 'Give the watch a name.' }))

@@ -7,7 +7,7 @@ import type {
 import type { AvatarSpec } from '@machiakari/core/avatars/spec';
 import type { Generated, JSONColumnType } from 'kysely';
 
-export interface IncidentsTable {
+interface IncidentsTable {
   id: Generated<number>;
   source_id: number;
   source_key: string;
