@@ -1,6 +1,7 @@
 import { registerRootComponent } from 'expo';
 import { ExpoRoot } from 'expo-router';
 import { preventAutoHideAsync } from 'expo-splash-screen';
+import { CrashRelay } from '@/components/shell/CrashRelay';
 import { AppProviders } from '@/context/AppProviders';
 import type { AppParts } from '@/types/app-parts';
 
@@ -9,8 +10,10 @@ export function startApp(parts: AppParts): void {
   const routes = require.context('./app', true, /\.tsx$/);
   void preventAutoHideAsync();
   registerRootComponent(() => (
-    <AppProviders parts={parts}>
-      <ExpoRoot context={routes} />
-    </AppProviders>
+    <CrashRelay>
+      <AppProviders parts={parts}>
+        <ExpoRoot context={routes} />
+      </AppProviders>
+    </CrashRelay>
   ));
 }
