@@ -4,6 +4,7 @@ import { Platform, StyleSheet, View } from 'react-native';
 import MapView, {
   Circle,
   Marker,
+  type Camera,
   type LatLng as Coordinate,
   type MapMarker,
   type Region,
@@ -23,17 +24,21 @@ const GLIDE_MS = 400;
 const coordinateOf = ({ lat, lng }: LatLng): Coordinate => ({ latitude: lat, longitude: lng });
 const pointOf = ({ latitude, longitude }: Coordinate): LatLng => ({ lat: latitude, lng: longitude });
 
-// A region's latitude is that of the view's middle on Apple's map, but the mean of its edges on Google's.
+/** Google's zoom is the app's own. Its camera also suits a map that its padding all but fills, where a region throws. */
+const cameraOf = (viewpoint: Viewpoint): Camera => ({
+  center: coordinateOf(viewpoint),
+  zoom: viewpoint.zoom,
+  heading: 0,
+  pitch: 0,
+});
+
+/** Apple's map has no zoom, and is told what to show between its margins. */
 function regionOf(viewpoint: Viewpoint, frame: MapFrame): Region {
   const [west, south, east, north] = bboxSeen(viewpoint, clearPart(frame));
-  return {
-    latitude: APPLE ? viewpoint.lat : (south + north) / 2,
-    longitude: viewpoint.lng,
-    latitudeDelta: north - south,
-    longitudeDelta: east - west,
-  };
+  return { ...coordinateOf(viewpoint), latitudeDelta: north - south, longitudeDelta: east - west };
 }
 
+// A region's latitude is that of the view's middle on Apple's map, but the mean of its edges on Google's.
 function viewpointOf(region: Region, frame: MapFrame): Viewpoint {
   const { lat, lng } = pointOf(region);
   const [up, across] = [region.latitudeDelta / 2, Math.abs(region.longitudeDelta) / 2];
@@ -62,14 +67,19 @@ function PhoneMarker({ mark }: { mark: MapMark }) {
       zIndex={layer}
       tracksViewChanges={false}
       stopPropagation
-      accessible
-      accessibilityLabel={label}
-      accessibilityRole={onPress ? 'button' : 'image'}
       draggable={!!onDrop}
       onPress={() => onPress?.()}
       onDragEnd={({ nativeEvent }) => onDrop?.(pointOf(nativeEvent.coordinate))}
     >
-      <View collapsable={false} onLayout={measure}>
+      {/* Only the child reaches the screen, so it is the one that speaks. */}
+      <View
+        accessible
+        role={onPress ? 'button' : 'img'}
+        aria-label={label}
+        collapsable={false}
+        onAccessibilityTap={onPress}
+        onLayout={measure}
+      >
         <Pin look={look} />
       </View>
     </Marker>
@@ -83,16 +93,24 @@ function NativeMap(props: MapSurfaceProps) {
   const still = useReducedMotion();
   const map = useRef<MapView>(null);
   const [ready, setReady] = useState(false);
-  const [initialRegion] = useState(() => regionOf(viewpoint, frame));
+  const [start] = useState(() =>
+    APPLE ? { initialRegion: regionOf(viewpoint, frame) } : { initialCamera: cameraOf(viewpoint) },
+  );
+
+  function goTo(wanted: Viewpoint, duration: number) {
+    if (APPLE) map.current?.animateToRegion(regionOf(wanted, frame), duration);
+    else if (duration > 0) map.current?.animateCamera(cameraOf(wanted), { duration });
+    else map.current?.setCamera(cameraOf(wanted));
+  }
 
   const report = useSteering(props, (wanted) => {
-    if (ready) map.current?.animateToRegion(regionOf(wanted, frame), still ? 0 : GLIDE_MS);
+    if (ready) goTo(wanted, still ? 0 : GLIDE_MS);
   });
 
-  // Android takes its first region before its padding, and drops any move asked for until now.
+  // Android takes its first view before its padding, and drops any move asked for until now.
   function begin() {
     setReady(true);
-    map.current?.animateToRegion(regionOf(viewpoint, frame), 0);
+    goTo(viewpoint, 0);
   }
 
   // On iOS the padding becomes layout margins, to which the system adds the safe area.
@@ -102,7 +120,7 @@ function NativeMap(props: MapSurfaceProps) {
       ref={map}
       style={StyleSheet.absoluteFill}
       accessibilityLabel={label}
-      initialRegion={initialRegion}
+      {...start}
       mapPadding={{ top: padding('top'), bottom: padding('bottom'), left: 0, right: 0 }}
       userInterfaceStyle={theme.name}
       mapType={APPLE ? 'mutedStandard' : 'standard'}

@@ -5,6 +5,7 @@ import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 import { DisplayProvider } from '@/context/DisplayContext';
 import { PartsContext } from '@/context/PartsContext';
 import { PhoneMap } from '@/platform/PhoneMap';
+import { bboxSeen, clearPart } from '@/utils/viewpoint';
 
 // The library cannot be loaded without its native half.
 jest.mock('react-native-maps', () => {
@@ -18,16 +19,17 @@ jest.mock('react-native-maps', () => {
   };
   return {
     __esModule: true,
-    default: native({ animateToRegion: jest.fn() }),
+    default: native({ animateToRegion: jest.fn(), animateCamera: jest.fn(), setCamera: jest.fn() }),
     Marker: native({ redraw: jest.fn() }),
     Circle: native({}),
   };
 });
 
-const { animateToRegion } = MapView.prototype;
+const { animateToRegion, animateCamera, setCamera } = MapView.prototype;
 const { redraw } = Marker.prototype;
 const APPLE = Platform.OS === 'ios';
 const TOKYO = { lat: 35.69, lng: 139.7, zoom: 15 };
+const FRAME = { width: 390, height: 844, top: 190, bottom: 112 };
 const PARTS = { keyValues: { getItem: () => null } };
 
 const Surroundings = ({ children }) => (
@@ -43,46 +45,72 @@ const at = (latitude, longitude, more = {}) => ({
   nativeEvent: { coordinate: { latitude, longitude }, ...more },
 });
 
+/** The longitude and duration of each move: Apple's map is given regions, and Google's cameras. */
+const moves = () =>
+  APPLE
+    ? animateToRegion.mock.calls.map(([region, duration]) => [region.longitude, duration])
+    : [...setCamera.mock.calls, ...animateCamera.mock.calls].map(([{ center }, glide]) => [
+        center.longitude,
+        glide?.duration ?? 0,
+      ]);
+
+function comeToRest(viewpoint) {
+  const [west, south, east, north] = bboxSeen(viewpoint, clearPart(FRAME));
+  const middle = { latitude: APPLE ? viewpoint.lat : (south + north) / 2, longitude: viewpoint.lng };
+  const region = { ...middle, latitudeDelta: north - south, longitudeDelta: east - west };
+  act(() => propsOf(MapView).onRegionChangeComplete(region));
+}
+
 function showMap(given = {}) {
-  const frame = { width: 390, height: 844, top: 190, bottom: 112 };
-  const props = { label: 'Map', frame, viewpoint: TOKYO, onMove: jest.fn(), marks: [], rings: [], ...given };
+  const props = {
+    label: 'Map',
+    frame: FRAME,
+    viewpoint: TOKYO,
+    onMove: jest.fn(),
+    marks: [],
+    rings: [],
+    ...given,
+  };
   render(<PhoneMap {...props} />, { wrapper: Surroundings });
   return { ...props, change: (change) => screen.rerender(<PhoneMap {...props} {...change} />) };
 }
 
 beforeEach(() => jest.clearAllMocks());
 
-test('a viewpoint becomes a region of the same scale, and the logo stays clear of the controls', () => {
+test('the map starts at the viewpoint and its scale, and the logo stays clear of the controls', () => {
   showMap();
-  const { initialRegion, mapPadding } = propsOf(MapView);
-  expect(initialRegion.latitude).toBeCloseTo(35.69, 4);
-  expect(initialRegion.longitudeDelta).toBeCloseTo((390 * 360) / (256 * 2 ** 15), 4);
-  expect(mapPadding).toMatchObject(APPLE ? { top: 143, bottom: 78 } : { top: 190, bottom: 112 });
+  const center = { latitude: 35.69, longitude: 139.7 };
+  const longitudeDelta = expect.closeTo((390 * 360) / (256 * 2 ** 15), 4);
+  expect(propsOf(MapView)).toMatchObject(
+    APPLE
+      ? { initialRegion: { ...center, longitudeDelta }, mapPadding: { top: 143, bottom: 78 } }
+      : { initialCamera: { center, zoom: 15 }, mapPadding: { top: 190, bottom: 112 } },
+  );
 });
 
 test('a move that is asked for before the map is ready is made once it is, and is not reported back', () => {
   const { change, onMove } = showMap();
-  change({ viewpoint: { lat: 34, lng: 134.4, zoom: 4.5 } });
-  act(() => propsOf(MapView).onRegionChangeComplete(propsOf(MapView).initialRegion));
-  expect(animateToRegion).not.toHaveBeenCalled();
+  const nation = { lat: 34, lng: 134.4, zoom: 4.5 };
+  change({ viewpoint: nation });
+  comeToRest(TOKYO);
+  expect(moves()).toEqual([]);
 
   act(() => propsOf(MapView).onMapReady());
-  const [region, duration] = animateToRegion.mock.lastCall;
-  expect([region.longitude, duration]).toEqual([134.4, 0]);
-  act(() => propsOf(MapView).onRegionChangeComplete(region));
+  expect(moves()).toEqual([[134.4, 0]]);
+  comeToRest(nation);
   expect(onMove).not.toHaveBeenCalled();
 });
 
 test('a pan is reported, and handing it back does not move the map again', () => {
   const { change, onMove } = showMap();
   act(() => propsOf(MapView).onMapReady());
-  act(() => propsOf(MapView).onRegionChangeComplete({ ...propsOf(MapView).initialRegion, longitude: 139.8 }));
+  comeToRest({ ...TOKYO, lng: 139.8 });
   expect(onMove).toHaveBeenCalledWith({ ...TOKYO, lng: 139.8 });
 
   change({ viewpoint: { ...TOKYO, lng: 139.8 } });
-  expect(animateToRegion).toHaveBeenCalledTimes(1);
+  expect(moves()).toHaveLength(1);
   change({ viewpoint: TOKYO });
-  expect(animateToRegion).toHaveBeenCalledTimes(2);
+  expect(moves().slice(1)).toEqual([[139.7, 400]]);
 });
 
 test('a pin stands on its tip, and Android pictures it anew only when its look changes', () => {
@@ -94,8 +122,8 @@ test('a pin stands on its tip, and Android pictures it anew only when its look c
     anchor: { x: 0.5, y: 1 },
     centerOffset: { x: 0, y: -22 },
     tracksViewChanges: false,
-    accessibilityLabel: 'A post',
   });
+  expect(screen.getByRole('img', { name: 'A post' })).toBeOnTheScreen();
 
   change({ marks: [pin('sign')] });
   expect(redraw).toHaveBeenCalledTimes(APPLE ? 0 : 1);
