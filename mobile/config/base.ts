@@ -39,6 +39,7 @@ export function baseConfig(images: string, identifier?: string) {
     },
     web: { output: 'single', lang: 'ja', themeColor: brand, favicon: `${images}/favicon.png` },
     plugins: [
+      ['expo-router', { sitemap: false }],
       'expo-font',
       'expo-sqlite',
       'expo-web-browser',

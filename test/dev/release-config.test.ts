@@ -20,7 +20,7 @@ test('a release names every setting that it lacks, and refuses plain HTTP', asyn
   expect(stderr).toContain('GOOGLE_MAPS_API_KEY: a key for the Maps SDK');
 });
 
-test('a release speaks HTTPS only, and asks in both languages for just the permissions that it uses', async () => {
+test('a release speaks HTTPS only, registers for no push, and asks in both languages for just the permissions that it uses', async () => {
   const config = JSON.parse((await introspect(TRIAL_RELEASE, '--json')).stdout);
   const { ios, android } = config._internal.modResults;
   const reasons = Object.keys(ios.infoPlist).filter((key) => key.endsWith('UsageDescription'));
@@ -34,6 +34,7 @@ test('a release speaks HTTPS only, and asks in both languages for just the permi
     expect(config.locales.ja.ios[reason]).toMatch(/使います。$/);
   }
   expect(ios.infoPlist.NSAppTransportSecurity).toEqual({ NSAllowsArbitraryLoads: false });
+  expect(ios.entitlements).toEqual({});
 
   const { application, 'uses-permission': permissions } = android.manifest.manifest;
   const asked = permissions
@@ -50,5 +51,9 @@ test('a release speaks HTTPS only, and asks in both languages for just the permi
     'android:usesCleartextTraffic': 'false',
     'android:allowBackup': 'false',
   });
-  expect(JSON.stringify(application[0]['meta-data'])).toContain(TRIAL_RELEASE.GOOGLE_MAPS_API_KEY);
+  const metadata = application[0]['meta-data'].map(({ $ }) => [$['android:name'], $['android:value']]);
+  expect(Object.fromEntries(metadata)).toMatchObject({
+    'com.google.android.geo.API_KEY': TRIAL_RELEASE.GOOGLE_MAPS_API_KEY,
+    firebase_messaging_auto_init_enabled: 'false',
+  });
 });
