@@ -1,6 +1,6 @@
 import { languageOfTag, type Language } from '@machiakari/core/language';
 import { useLocales } from 'expo-localization';
-import { useState, type PropsWithChildren } from 'react';
+import { useEffect, useState, type PropsWithChildren } from 'react';
 import { useColorScheme } from 'react-native';
 import { TEXT_SIZES } from '@/constants/metrics';
 import { THEMES, type Theme } from '@/constants/theme';
@@ -21,10 +21,12 @@ export { useDisplay };
 
 /** Language, theme and text size: the person's choice, else the system's. */
 export function DisplayProvider({ children }: PropsWithChildren) {
-  const { keyValues } = useParts();
+  const { keyValues, setNativeTheme } = useParts();
   const [choices, setChoices] = useState(() => storedDisplayChoices.read(keyValues) ?? UNCHOSEN);
   const systemTheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const systemLanguage = languageOfTag(useLocales()[0]?.languageTag);
+
+  useEffect(() => setNativeTheme?.(choices.theme), [setNativeTheme, choices.theme]);
 
   const display: Display = {
     language: choices.language === 'system' ? systemLanguage : choices.language,

@@ -1,16 +1,15 @@
 import NetInfo from '@react-native-community/netinfo';
 import { randomUUID } from 'expo-crypto';
-import { File, Paths } from 'expo-file-system';
 import * as SecureStore from 'expo-secure-store';
-import { shareAsync } from 'expo-sharing';
 import { openDatabaseAsync } from 'expo-sqlite';
 import Storage from 'expo-sqlite/kv-store';
 import { openBrowserAsync } from 'expo-web-browser';
-import { Linking } from 'react-native';
+import { Appearance, Linking } from 'react-native';
 import type { AppParts, MemberParts, Vault } from '@/types/app-parts';
 import type { PushChannel } from '@/types/push';
 import { deviceLocator } from './locator';
 import { deviceNotifications } from './notifications';
+import { offerFile, removeOfferedFiles } from './offered-files';
 import { PhoneMap } from './PhoneMap';
 import { devicePhotos } from './photos';
 
@@ -31,18 +30,14 @@ const member: MemberParts = {
   openDatabase: () => openDatabaseAsync('machiakari.db'),
   photos: devicePhotos,
   notifications: deviceNotifications,
-  async offerFile({ name, type, text }) {
-    const file = new File(Paths.cache, name);
-    file.create({ overwrite: true });
-    file.write(text);
-    await shareAsync(file.uri, { mimeType: type });
-  },
+  offerFile,
 };
 
 /** The app's outside parts on iOS and Android. */
 export function phoneParts(apiUrl: string, push?: PushChannel): AppParts {
   // NetInfo would otherwise poll a server of Google's. The app learns from its own requests whether ours answers.
   NetInfo.configure({ reachabilityUrl: `${apiUrl}/health`, reachabilityShouldRun: () => false });
+  removeOfferedFiles();
   return {
     apiUrl,
     MapSurface: PhoneMap,
@@ -55,6 +50,7 @@ export function phoneParts(apiUrl: string, push?: PushChannel): AppParts {
       NetInfo.addEventListener(({ isConnected }) => listener(isConnected !== false)),
     openPage: (url) => openBrowserAsync(url),
     openSystemSettings: () => Linking.openSettings(),
+    setNativeTheme: (theme) => Appearance.setColorScheme(theme === 'system' ? 'unspecified' : theme),
     member: { ...member, push },
   };
 }

@@ -15,9 +15,10 @@ export class RequestFailure extends Error {
   readonly code: string | undefined;
   readonly retryAfterSeconds: number | undefined;
 
-  constructor({ response, code }: AxiosError) {
+  constructor({ request, response, code }: AxiosError) {
     const refusal = refusalSchema.safeParse(response?.data).data;
-    const silence = code === 'ETIMEDOUT' ? 'timeout' : 'unreachable';
+    // Android reports a time-out as any other network error, with OkHttp's word for it in place of a body.
+    const silence = code === 'ETIMEDOUT' || request?.responseText === 'timeout' ? 'timeout' : 'unreachable';
     const kind = refusal ? 'refused' : response ? 'unexpected' : silence;
     super(refusal?.message ?? kind);
     this.kind = kind;

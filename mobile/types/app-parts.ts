@@ -1,3 +1,4 @@
+import type { ThemeName } from '@machiakari/core/colours';
 import type { LatLng } from '@machiakari/core/geo';
 import type { AxiosAdapter } from 'axios';
 import type { ComponentType } from 'react';
@@ -19,6 +20,8 @@ export interface AppParts {
   openPage: (url: string) => Promise<unknown>;
   /** Absent where a program cannot open them, as in a browser. */
   openSystemSettings?: () => Promise<unknown>;
+  /** Makes what the system draws for the app, such as the share sheet and the in-app browser, follow its theme. */
+  setNativeTheme?: (theme: ThemeName | 'system') => void;
   reportError?: (error: unknown) => void;
   /** Absent in the web version, which has guests only. */
   member?: MemberParts;
