@@ -70,10 +70,10 @@ function startTally({ kinds, attributeSets, places, outfits, items }: Snapshot, 
     let yearOnly = 0;
     for (let at = 0; at < rows.length; at++) {
       const row = rows[at]!;
-      if (hasHour.passes(kind[row]!)) hours[Math.floor((datedMs[row]! - startMs) / HOUR_MS)]!++;
+      if (hasHour[kind[row]!]) hours[Math.floor((datedMs[row]! - startMs) / HOUR_MS)]!++;
       else {
         tally.unknownHour++;
-        if (isYearOnly.passes(kind[row]!)) yearOnly++;
+        if (isYearOnly[kind[row]!]) yearOnly++;
       }
       if (!outfit[row]) continue;
       tally.described++;
@@ -124,7 +124,7 @@ export async function tallyIncidents(
     let calls = 0;
     for (let at = 0; at < rows.length; at++) {
       const row = rows[at]!;
-      if (!isFraudCall.passes(day.attributeSet[row]!)) continue;
+      if (!isFraudCall[day.attributeSet[row]!]) continue;
       rows[at] = rows[calls]!;
       rows[calls++] = row;
     }

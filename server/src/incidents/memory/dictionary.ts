@@ -21,25 +21,8 @@ export class Dictionary<Value> {
     return code;
   }
 
-  verdicts(test: (value: Value) => boolean): Verdicts {
-    return new Verdicts(this.size, (code) => test(this.values[code]!));
-  }
-}
-
-const FAILED = 1;
-const PASSED = 2;
-
-/** One search's test of a column's codes. A code is tested when a row first shows it. */
-export class Verdicts {
-  private readonly known: Uint8Array;
-  private readonly test: (code: number) => boolean;
-
-  constructor(size: number, test: (code: number) => boolean) {
-    this.known = new Uint8Array(size);
-    this.test = test;
-  }
-
-  passes(code: number): boolean {
-    return (this.known[code] ||= this.test(code) ? PASSED : FAILED) === PASSED;
+  /** By code: 1 where the value passes, else 0. */
+  verdicts(test: (value: Value) => boolean): Uint8Array {
+    return new Uint8Array(this.values.map((value) => Number(test(value))));
   }
 }

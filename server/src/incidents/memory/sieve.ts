@@ -5,21 +5,23 @@ import { DAY_MS } from '@machiakari/core/time';
 import { bisectLeft, bisectRight } from 'd3-array';
 import { codeRangeOf } from '../area-codes';
 import { SPREAD_DEGREES, type Day } from './days';
-import { Verdicts } from './dictionary';
 import type { Snapshot } from './snapshot';
-import type { Texts } from './texts';
+import { WordFinder } from './texts';
 
 /** Moves those of the first `count` rows that pass to the front, and returns how many they are. */
 type Stage = (day: Day, rows: Int32Array, count: number) => number;
 
 // Each stage has a loop of its own, because one loop that called any of the tests could inline none of them.
 
-function boxStage([west, south, east, north]: Bbox, degreesPerSpread: number): Stage {
+function boxStage(box: Bbox, degreesPerSpread: number): Stage {
+  const bounds = Float64Array.of(...box, degreesPerSpread);
   return ({ lat, lng, spread }, rows, count) => {
+    // As locals out of a typed array they stay in registers. Captured numbers are unboxed again for each row.
+    const { 0: west = 0, 1: south = 0, 2: east = 0, 3: north = 0, 4: perSpread = 0 } = bounds;
     let kept = 0;
     for (let at = 0; at < count; at++) {
       const row = rows[at]!;
-      const slack = spread[row]! * degreesPerSpread;
+      const slack = spread[row]! * perSpread;
       if (lat[row]! + slack < south || lat[row]! - slack > north) continue;
       if (lng[row]! + slack >= west && lng[row]! - slack <= east) rows[kept++] = row;
     }
@@ -53,45 +55,43 @@ function areaStage(area: string): Stage {
   };
 }
 
-function codeStage(column: 'kind' | 'attributeSet', taken: Verdicts): Stage {
+function codeStage(column: 'kind' | 'attributeSet', taken: Uint8Array): Stage {
   return (day, rows, count) => {
     const codes = day[column];
     let kept = 0;
     for (let at = 0; at < count; at++) {
       // Arithmetic in place of a branch, which the processor would guess wrong half of the time.
       const row = (rows[kept] = rows[at]!);
-      kept += +taken.passes(codes[row]!);
+      kept += taken[codes[row]!]!;
     }
     return kept;
   };
 }
 
 function periodStage({ kinds }: Snapshot, span: ReturnType<typeof spanOf>): Stage {
-  const yearOnly = kinds.verdicts(({ timePrecision }) => timePrecision === 'year');
-  return ({ startMs, datedMs, kind }, rows, count) => {
-    if (isWithin(span, startMs, true) && isWithin(span, startMs + DAY_MS - 1, true)) return count;
+  const finerThanYear = kinds.verdicts(({ timePrecision }) => timePrecision !== 'year');
+  const dropYearOnly = codeStage('kind', finerThanYear);
+  const holdsAll = ({ startMs }: Day, yearOnly: boolean) =>
+    isWithin(span, startMs, yearOnly) && isWithin(span, startMs + DAY_MS - 1, yearOnly);
+  return (day, rows, count) => {
+    if (holdsAll(day, false)) return holdsAll(day, true) ? count : dropYearOnly(day, rows, count);
     let kept = 0;
     for (let at = 0; at < count; at++) {
       const row = rows[at]!;
-      if (isWithin(span, datedMs[row]!, yearOnly.passes(kind[row]!))) rows[kept++] = row;
+      if (isWithin(span, day.datedMs[row]!, !finerThanYear[day.kind[row]!])) rows[kept++] = row;
     }
     return kept;
   };
 }
 
-function holding(texts: Texts, word: string): Verdicts {
-  const characters = Uint16Array.from({ length: word.length }, (_, at) => word.charCodeAt(at));
-  return new Verdicts(texts.size, (code) => texts.includes(code, characters));
-}
-
 function keywordStage({ texts, addresses }: Snapshot, word: string): Stage {
-  const inText = holding(texts, word);
-  const inAddress = holding(addresses, word);
+  const inText = new WordFinder(texts, word);
+  const inAddress = new WordFinder(addresses, word);
   return ({ text, place }, rows, count) => {
     let kept = 0;
     for (let at = 0; at < count; at++) {
       const row = rows[at]!;
-      if (inText.passes(text[row]!) || inAddress.passes(place[row]!)) rows[kept++] = row;
+      if (inText.isIn(text[row]!) || inAddress.isIn(place[row]!)) rows[kept++] = row;
     }
     return kept;
   };

@@ -69,3 +69,23 @@ export class Texts {
     return false;
   }
 }
+
+const ABSENT = 1;
+const PRESENT = 2;
+
+/** Looks for one word, in each text when a row first shows it. */
+export class WordFinder {
+  private readonly texts: Texts;
+  private readonly word: Uint16Array;
+  private readonly known: Uint8Array;
+
+  constructor(texts: Texts, word: string) {
+    this.texts = texts;
+    this.word = Uint16Array.from({ length: word.length }, (_, at) => word.charCodeAt(at));
+    this.known = new Uint8Array(texts.size);
+  }
+
+  isIn(code: number): boolean {
+    return (this.known[code] ||= this.texts.includes(code, this.word) ? PRESENT : ABSENT) === PRESENT;
+  }
+}
