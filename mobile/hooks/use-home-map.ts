@@ -13,6 +13,9 @@ import { useViewAddress } from './use-view-address';
 
 const MARGIN = 6;
 
+/** A phone's map reports a slightly different zoom after each pan. */
+const ZOOM_DRIFT = 0.25;
+
 /** This far below the controls, a pin is still clear of a resting sheet. */
 const ABOVE_SHEET = 90;
 
@@ -56,10 +59,12 @@ export function useHomeMap(frame: MapFrame) {
     categories,
     withPosts: posts !== 'off',
   };
+  const nation = viewpointFitting(NATIONAL_VIEW, frame, MARGIN);
   return {
-    viewpoint: viewed ?? viewpointFitting(NATIONAL_VIEW, frame, MARGIN),
+    viewpoint: viewed ?? nation,
+    national: !viewed || viewed.zoom < nation.zoom + ZOOM_DRIFT,
     onMove: (viewpoint: Viewpoint) => change(viewpoint),
-    singledOut: address.incident,
+    singledOut: address.pin,
     choices,
     choose(chosen: Partial<MapChoices>) {
       const next = { ...choices, ...chosen };

@@ -8,10 +8,10 @@ import { useIncidentSource } from './use-incident-source';
 import { usePages } from './use-pages';
 import { useSavedIncidents } from './use-saved-incidents';
 
-const INCIDENTS = 'incidents';
+export const INCIDENTS = 'incidents';
 
 /** The last answer stays while the next one loads, and a screen that is left open stays current. */
-function useSteadyAndFresh() {
+export function useSteadyAndFresh() {
   return { placeholderData: keepPreviousData, refetchInterval: useIsFocused() && MINUTE_MS };
 }
 

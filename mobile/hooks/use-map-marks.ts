@@ -26,9 +26,10 @@ function labelOf(
   look: PinLook,
   language: Language,
 ): string {
+  const tally = tallyInWords(count - posts.length, posts.length, language);
+  if (look.others) return tally;
   if (look.kind === 'post')
     return `${postWords[language].memberPost}: ${postWords[language].types[look.type]}`;
-  const tally = tallyInWords(count - posts.length, posts.length, language);
   if (look.kind !== 'incident' || !first) return tally;
   const parts = [
     count > 1 ? tally : incidentTitle(first, language),
@@ -51,7 +52,7 @@ function townRings(marks: MapMark[], theme: Theme): MapRing[] {
 interface View extends Pick<MapSurfaceProps, 'frame' | 'viewpoint' | 'onMove'> {
   filter: IncidentFilter;
   withPosts: boolean;
-  /** The id of an incident to single out while no sheet is open. */
+  /** The id of an incident or post to single out while no sheet is open. */
   singledOut?: string;
 }
 
@@ -62,7 +63,7 @@ export function useMapMarks({ filter, withPosts, singledOut, frame, viewpoint, o
   const { zoom } = viewpoint;
   const { specks = [], bbox, error, loading } = useIncidentSpecks(filter, viewpoint, frame);
   const posts = usePostsInView({ bbox, days: filter.days, enabled: withPosts });
-  const groups = groupSpecks([...specks, ...posts.map(postSpeck)], zoom);
+  const groups = groupSpecks([...specks, ...posts.map(postSpeck)], zoom, singledOut);
 
   function open(group: SpeckGroup) {
     const { count, extent, oneSpot } = group;
@@ -79,7 +80,7 @@ export function useMapMarks({ filter, withPosts, singledOut, frame, viewpoint, o
   const marks = groups.map((group): MapMark => {
     const { key, lat, lng } = group;
     const selected = [...group.incidents, ...group.posts].some(({ id }) => id === selectedId);
-    const look = { ...lookOfGroup(group), selected };
+    const look = { ...lookOfGroup(group, singledOut), selected };
     return { key, lat, lng, look, label: labelOf(group, look, language), onPress: () => open(group) };
   });
   return { marks, rings: townRings(marks, theme), posts, error, loading };

@@ -16,7 +16,7 @@ import { useWords } from './use-words';
  * Submits the composer. A new post always goes through the queue, online or not, so that nobody waits for an upload
  * and nothing depends on the app staying open. The edit of a published one goes straight to the server.
  */
-export function usePostSubmission(original: OwnPost | undefined, onDone: () => void) {
+export function usePostSubmission(original: OwnPost | undefined, onDone: (id: string) => void) {
   const parts = useMemberParts();
   const { member } = useSession();
   const { offline } = useConnection();
@@ -36,7 +36,7 @@ export function usePostSubmission(original: OwnPost | undefined, onDone: () => v
       await storedDraft(parts, member?.id ?? '', id).remove();
     },
     done: delayed ? words.queued : queues ? words.sending : words.edited,
-    onDone,
+    onDone: () => onDone(id),
   });
   return { ...submission, queues, delayed };
 }

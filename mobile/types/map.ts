@@ -33,7 +33,11 @@ export type PinLook = (
   | { kind: 'count'; count: number; postsOnly: boolean }
   | { kind: 'chosen' }
   | { kind: 'dot' }
-) & { selected?: boolean };
+) & {
+  selected?: boolean;
+  /** How many more lie too close to this pin to have their own. */
+  others?: number;
+};
 
 export interface MapMark extends LatLng {
   key: string;

@@ -22,6 +22,12 @@ export const sameSpot = (a: LatLng, b: LatLng) =>
 
 export const totalOf = (counted: { count: number }[]) => counted.reduce((sum, { count }) => sum + count, 0);
 
+export function extentOf(specks: Speck[]): Bbox {
+  const edge = (pick: typeof Math.min, side: 0 | 1 | 2 | 3) =>
+    pick(...specks.map(({ extent }) => extent[side]));
+  return [edge(Math.min, 0), edge(Math.min, 1), edge(Math.max, 2), edge(Math.max, 3)];
+}
+
 function speckAt(key: string, { lat, lng }: LatLng): Speck {
   return { key, lat, lng, count: 1, extent: [lng, lat, lng, lat], incidents: [] };
 }

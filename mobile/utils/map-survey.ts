@@ -7,8 +7,8 @@ import { bboxSeen } from './viewpoint';
 /** With the margin that `surveyOf` adds, this stays within the cells that one reply may hold. */
 const CELLS_IN_VIEW = 380;
 
-/** From this far out most of a view is sea, so cells half as wide are still few. */
-const MOSTLY_SEA_ZOOM = 6.5;
+/** Beyond each of these more of a view is sea, so cells half as wide again are still few. */
+const MOSTLY_SEA_ZOOMS = [6.5, 5];
 
 /** What to ask the server for, in order to draw one view. */
 export interface Survey {
@@ -22,7 +22,9 @@ export interface Survey {
 export function surveyOf(viewpoint: Viewpoint, frame: MapFrame): Survey {
   const { zoom } = viewpoint;
   const leastCellPoints = Math.sqrt((frame.width * frame.height) / CELLS_IN_VIEW);
-  const finer = Math.min(1, Math.log2(CELL_POINTS / leastCellPoints)) + (zoom < MOSTLY_SEA_ZOOM ? 1 : 0);
+  const finer =
+    Math.min(1, Math.log2(CELL_POINTS / leastCellPoints)) +
+    MOSTLY_SEA_ZOOMS.filter((far) => zoom < far).length;
   const cellZoom = Math.floor(zoom + finer);
 
   const [west, south, east, north] = bboxSeen(viewpoint, frame);

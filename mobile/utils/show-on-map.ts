@@ -16,19 +16,18 @@ interface Options {
   date?: string | null;
 }
 
-function addressOf(point: LatLng, { zoom = ZOOM.street, date }: Options = {}): ViewAddress & Viewpoint {
+type Pinned = LatLng & { id: string };
+
+function addressOf(pinned: Pinned, { zoom = ZOOM.street, date }: Options = {}): ViewAddress & Viewpoint {
   const age = date === undefined ? 0 : (Date.now() - new Date(date ?? 0).getTime()) / DAY_MS;
   const days = RECENT_DAYS.find((span) => span >= Math.max(age, USUAL_DAYS)) ?? 'all';
-  return { ...viewpointAt(point, zoom), days };
+  return { ...viewpointAt(pinned, zoom), days, pin: pinned.id };
 }
 
 /** The Map as close to an incident as its place is known. */
 export function addressOfIncident(incident: Incident): ViewAddress & Viewpoint {
   const date = incident.timePrecision === 'year' ? null : incident.datedAt;
-  return {
-    ...addressOf(incident, { zoom: ZOOM_FOR[incident.locationPrecision], date }),
-    incident: incident.id,
-  };
+  return addressOf(incident, { zoom: ZOOM_FOR[incident.locationPrecision], date });
 }
 
 /** Closes whatever lies over the Map, and gives it this address. */
@@ -38,4 +37,4 @@ export function openMapAt(address: ViewAddress): void {
   else router.navigate(href);
 }
 
-export const showOnMap = (point: LatLng, options?: Options) => openMapAt(addressOf(point, options));
+export const showOnMap = (pinned: Pinned, options?: Options) => openMapAt(addressOf(pinned, options));

@@ -9,8 +9,8 @@ const PARTS = {
   zoom: numeric(z.number()),
   /** Of the place that was searched for. */
   name: z.string().max(100),
-  /** The id of one that the Map singles out. */
-  incident: z.string(),
+  /** The id of an incident or post that the Map singles out. */
+  pin: z.string(),
   posts: z.enum(['on', 'off']),
   view: z.literal('map'),
 };

@@ -54,6 +54,11 @@ test('a guest searches a year around a station, sees it listed and mapped, and i
   await expect(page).toHaveURL(/\/sign-in\?next=.*watch.*snatch_theft/);
   await page.goBack();
   await expect(page.getByText('1 report · Shinjuku Station · 2 km')).toBeVisible();
+
+  await page.getByRole('radio', { name: 'Map' }).click();
+  await button('Open the full map here').click();
+  await expect(button('Locate me')).toBeVisible();
+  await expect(page).toHaveURL(/\/\?lat=35\.6.*categories=snatch_theft&days=all/);
 });
 
 test.describe('with motion', () => {

@@ -23,7 +23,9 @@ import { useLanguage, useWords } from '@/hooks/use-words';
 import { tallyInWords } from '@/utils/filter-in-words';
 import { dotMarks } from '@/utils/map-overlays';
 import { bboxSeen, clearPart, roundedPoint, viewpointAt } from '@/utils/viewpoint';
+import { CityNotices } from './CityNotices';
 import { Introduction } from './Introduction';
+import { LatestReports } from './LatestReports';
 import { MapButtons } from './MapButtons';
 import { MapHead } from './MapHead';
 import { MapStatus } from './MapStatus';
@@ -46,7 +48,7 @@ export function HomeMap() {
   usePageTitle(useWords(commonWords).tabs.index);
 
   const { frame, top, bottom, measureMap, measureHead, measureFoot } = useMapFrame();
-  const { viewpoint, onMove, singledOut, choices, choose } = useHomeMap(frame);
+  const { viewpoint, national, onMove, singledOut, choices, choose } = useHomeMap(frame);
   const view = { frame, viewpoint, onMove };
   const { withPosts, ...filter } = choices;
   const { marks, rings, posts, error, loading } = useMapMarks({ ...view, filter, withPosts, singledOut });
@@ -65,6 +67,7 @@ export function HomeMap() {
     onMove(viewpointAt(point, ZOOM.neighbourhood));
   });
 
+  const low = clearPart(frame).height < ROOM_FOR_BOTH;
   const tally = reports === undefined ? undefined : tallyInWords(reports, postsInView.length, language);
   const listHref = `/spot?${queryString({ ...inView, posts: withPosts ? 'on' : undefined })}` as const;
   return (
@@ -74,13 +77,17 @@ export function HomeMap() {
           <View onLayout={measureHead} style={styles.passThrough}>
             <MapHead choices={choices} choose={choose} near={near} />
           </View>
-          <View style={[styles.status, clearPart(frame).height < ROOM_FOR_BOTH && styles.besideButtons]}>
+          <View style={[styles.status, low && styles.besideButtons]}>
+            {viewpoint.zoom >= ZOOM.withinCity && (
+              <CityNotices near={viewpoint} categories={filter.categories} />
+            )}
             <MapStatus
               loading={loading}
               error={error}
               remark={posts.length < MOST_POSTS ? undefined : words.newestPostsOnly(MOST_POSTS)}
               whenEmpty={reports === 0 && !wide ? empty.action : undefined}
             />
+            {national && !wide && !low && <LatestReports filter={filter} />}
           </View>
         </View>
         <View style={[styles.foot, { bottom }]}>

@@ -20,7 +20,7 @@ export function SpotSheet() {
   const words = useWords(mapWords);
   const language = useLanguage();
   const { offline } = useConnection();
-  const [{ zoom, name, view, incident, posts: withPosts, days, ...conditions }, change] = useViewAddress();
+  const [{ zoom, name, view, pin, posts: withPosts, days, ...conditions }, change] = useViewAddress();
   const filter = { ...conditions, days: days === 'all' ? undefined : days };
   const { bbox } = filter;
 

@@ -43,9 +43,9 @@ export function ComposerForm({ opening }: { opening: Opening }) {
     },
   };
 
-  const submission = usePostSubmission(original, () => {
+  const submission = usePostSubmission(original, (id) => {
     guard.allowLeaving();
-    if (!original && content) showOnMap(content);
+    if (!original && content) showOnMap({ ...content, id });
     else goBack();
   });
 

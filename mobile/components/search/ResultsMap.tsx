@@ -1,9 +1,10 @@
 import type { IncidentFilter } from '@machiakari/core/api/incident-filter';
 import { bboxAround, type LatLng } from '@machiakari/core/geo';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { InsetMap } from '@/components/map/InsetMap';
 import { MapStatus } from '@/components/map/MapStatus';
 import type { Action } from '@/components/ui/Button';
+import { RoundButton } from '@/components/ui/RoundButton';
 import { mapWords } from '@/constants/i18n/map';
 import { NATIONAL_VIEW, ZOOM } from '@/constants/map';
 import { useMapMarks } from '@/hooks/use-map-marks';
@@ -12,6 +13,7 @@ import { useRoaming } from '@/hooks/use-roaming';
 import { useTheme } from '@/hooks/use-theme';
 import { useWords } from '@/hooks/use-words';
 import { dotMarks, radiusRing } from '@/utils/map-overlays';
+import { openMapAt } from '@/utils/show-on-map';
 import { centreOf } from '@/utils/view-address';
 import { viewpointAt, viewpointFitting } from '@/utils/viewpoint';
 
@@ -31,7 +33,7 @@ export function ResultsMap({ filter, near, whenEmpty }: Props) {
   const theme = useTheme();
   const [size, measure] = useMeasured(useWindowDimensions());
   const frame = { ...size, top: 0, bottom: 0 };
-  const { radiusKm } = filter;
+  const { radiusKm, categories, days = 'all' } = filter;
   const centre = centreOf(filter);
 
   function home() {
@@ -52,8 +54,16 @@ export function ResultsMap({ filter, near, whenEmpty }: Props) {
       style={styles.map}
     >
       <MapStatus loading={loading} error={error} whenEmpty={whenEmpty} />
+      <View style={styles.corner}>
+        <RoundButton
+          floating
+          icon="open-in-full"
+          label={words.fullMap}
+          onPress={() => openMapAt({ ...viewpoint, categories, days })}
+        />
+      </View>
     </InsetMap>
   );
 }
 
-const styles = StyleSheet.create({ map: { flex: 1 } });
+const styles = StyleSheet.create({ map: { flex: 1 }, corner: { alignSelf: 'flex-end', marginTop: 2 } });

@@ -23,7 +23,8 @@ export const legendWords = defineWords(
     town: { name: '町名までの情報', meaning: 'この町のどこかで起きたものです。半径300mの円は目安です。' },
     city: { name: '市区町村全体', meaning: '特定の場所を指すものではありません。' },
     cluster: { name: '件数', meaning: '近くの情報をまとめた数です。タップすると広がります。' },
-    post: { name: 'メンバーの投稿', meaning: '白抜きのピンです。公的機関の情報ではありません。' },
+    led: { name: '近くにほかの情報', meaning: '重なっている情報が、この数だけあります。' },
+    post: { name: '利用者の投稿', meaning: '白抜きのピンです。公的機関の情報ではありません。' },
     figures: '人物のイメージ図',
     described: {
       name: '色のある部分',
@@ -43,7 +44,8 @@ export const legendWords = defineWords(
     },
     city: { name: 'City-wide', meaning: 'About a whole municipality, not any one spot.' },
     cluster: { name: 'Count', meaning: 'Reports close together. Tap to open them up.' },
-    post: { name: 'Post by a member', meaning: 'An outlined pin. It does not come from an authority.' },
+    led: { name: 'More nearby', meaning: 'That many others lie under this pin.' },
+    post: { name: "Member's post", meaning: 'An outlined pin. It does not come from an authority.' },
     figures: 'Figures',
     described: {
       name: 'In colour',

@@ -28,7 +28,7 @@ test('acceptance 1: a new guest sees the nation under the banner, and Watches as
   const corners = [
     { lat: 45.41, lng: 141.67 },
     { lat: 43.33, lng: 145.58 },
-    { lat: 24.47, lng: 123.0 },
+    { lat: 26.21, lng: 127.68 },
   ];
   expect(corners.filter((town) => bboxHolds(bboxSeen(viewpoint, clearPart(frame)), town))).toEqual(corners);
 
@@ -110,6 +110,58 @@ test('a town gets its 300 m circle, a city-wide notice says so, and an opened pi
   await screen.findByRole('button', { name: 'Share' });
   expect(screen).toHavePathname(`/incident/${town}`);
   expect(phone.map.shown().marks.filter(({ look }) => look.selected)).toMatchObject([SHINJUKU]);
+});
+
+test('a few reports close together show the newest one and count the rest, and a crowd is only counted', async () => {
+  const phone = await createPhone();
+  phone.api.publish([
+    { occurredAt: daysAgo(3) },
+    { category: 'fire', ...pointAway(SHINJUKU, 0.05, 0) },
+    ...Array.from({ length: 11 }, (_, step) => pointAway(SHINJUKU, 0.6 + step / 200, 180)),
+  ]);
+  await phone.launch(AT_SHINJUKU);
+  await expectPins(phone, ['11 reports', '2 reports']);
+  const lookOf = (name) => phone.map.shown().marks.find(({ label }) => label === name).look;
+  expect(lookOf('2 reports')).toMatchObject({ kind: 'incident', category: 'fire', others: 1 });
+  expect(lookOf('11 reports')).toMatchObject({ kind: 'count', count: 11 });
+});
+
+test('what the map is opened on keeps its own pin in a crowd', async () => {
+  const phone = await createPhone();
+  const [fire] = phone.api.publish([{ category: 'fire', occurredAt: daysAgo(3) }, ...Array(20).fill({})]);
+  await phone.launch(`${AT_SHINJUKU}&pin=${fire}`);
+  await expectPins(phone, ['21 reports']);
+  expect(phone.map.shown().marks[0].look).toMatchObject({ category: 'fire', others: 20, selected: true });
+});
+
+test('a street far from the town hall shows the recent notices of its own city', async () => {
+  const phone = await createPhone();
+  const notice = { locationPrecision: 'city', category: 'fraud', ...pointAway(SHINJUKU, 4, 0) };
+  const [warning] = phone.api.publish([
+    { ...notice, category: 'weather_disaster' },
+    { ...notice, occurredAt: daysAgo(5) },
+    { ...notice, locationPrecision: 'town' },
+    { ...notice, lat: 35.6689, lng: 139.4777 },
+  ]);
+  await phone.launch(AT_SHINJUKU);
+  await press(/^All of .*Shinjuku, Tokyo: Weather/);
+  await screen.findByRole('button', { name: 'Share' });
+  expect(screen).toHavePathname(`/incident/${warning}`);
+});
+
+test('the national view offers its newest reports', async () => {
+  const phone = await createPhone();
+  const [, , fire] = phone.api.publish([
+    { category: 'fraud', occurredAt: daysAgo(4) },
+    { occurredAt: daysAgo(3) },
+    { category: 'fire' },
+  ]);
+  await phone.launch();
+  const newest = await screen.findByRole('button', { name: /Tokyo: Fire$/ });
+  expect(screen.queryByRole('button', { name: /Tokyo: Fraud$/ })).toBeNull();
+  fireEvent.press(newest);
+  await screen.findByRole('button', { name: 'Share' });
+  expect(screen).toHavePathname(`/incident/${fire}`);
 });
 
 test('more than a page on one town is counted exactly, keeps its circle and opens as a paged list', async () => {

@@ -35,6 +35,9 @@ export function PinKey() {
         <Explanation {...words.city}>
           <Pin look={{ ...EXAMPLE, precision: 'city' }} />
         </Explanation>
+        <Explanation {...words.led}>
+          <Pin look={{ ...EXAMPLE, others: 2 }} />
+        </Explanation>
         <Explanation {...words.cluster}>
           <Pin look={{ kind: 'count', count: 12, postsOnly: false }} />
         </Explanation>

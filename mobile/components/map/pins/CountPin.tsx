@@ -6,11 +6,11 @@ import { themed, useStyles } from '@/hooks/use-theme';
 
 /** By the number of digits: the size, and how much brown lies over the amber. */
 const TIERS = [
-  { size: 32, depth: 0 },
-  { size: 37, depth: 0.18 },
-  { size: 42, depth: 0.4 },
+  { size: 28, depth: 0 },
+  { size: 33, depth: 0.18 },
+  { size: 38, depth: 0.4 },
 ];
-const DEEPEST = { size: 42, depth: 1 };
+const DEEPEST = { size: 38, depth: 1 };
 
 /** Pins that are too close to draw apart. The count is never shortened. */
 export function CountPin({ count, postsOnly = false }: { count: number; postsOnly?: boolean }) {
@@ -35,7 +35,7 @@ const sheets = themed((theme) => ({
     flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    paddingHorizontal: 4,
+    paddingHorizontal: 3,
     borderRadius: 20,
   },
 }));

@@ -1,6 +1,8 @@
 import { memo } from 'react';
 import { View } from 'react-native';
 import { PostGlyph } from '@/components/art/PostGlyph';
+import { Text } from '@/components/ui/Text';
+import { withCommas } from '@/constants/i18n/define';
 import { TOUCH_TARGET } from '@/constants/metrics';
 import { faded } from '@/constants/theme';
 import { themed, useStyles, useTheme } from '@/hooks/use-theme';
@@ -49,8 +51,15 @@ export const Pin = memo(
   function Pin({ look }: { look: PinLook }) {
     const styles = useStyles(sheets);
     return (
-      <View aria-hidden style={[styles.target, look.selected && styles.halo]}>
-        <Shape look={look} />
+      <View aria-hidden style={!!look.others && styles.withOthers}>
+        <View style={[styles.target, look.selected && styles.halo]}>
+          <Shape look={look} />
+        </View>
+        {!!look.others && (
+          <View style={styles.others}>
+            <Text kind="caption" bold fixedSize tone="onBrand">{`+${withCommas(look.others)}`}</Text>
+          </View>
+        )}
       </View>
     );
   },
@@ -60,6 +69,18 @@ export const Pin = memo(
 const sheets = themed((theme) => ({
   target: { minWidth: TOUCH_TARGET, minHeight: TOUCH_TARGET, alignItems: 'center', justifyContent: 'center' },
   halo: { padding: 5, borderRadius: 32, backgroundColor: faded(theme.brand, 0.75) },
+  // Android cuts off whatever leaves a marker's box, so the box widens, on both sides to keep its middle.
+  withOthers: { paddingHorizontal: 11 },
+  others: {
+    position: 'absolute',
+    top: 0,
+    left: 0,
+    paddingHorizontal: 3,
+    borderRadius: 10,
+    borderWidth: 1,
+    borderColor: theme.onFill,
+    backgroundColor: theme.brand,
+  },
   eye: { width: 11, height: 11, borderRadius: 6, backgroundColor: theme.onBrand },
   dot: {
     width: 18,
