@@ -1,10 +1,14 @@
 import { latSchema, listParam, lngSchema, numeric, radiusSchema } from '@machiakari/core/api/common';
 import { WATCH_DEFAULTS, type NewWatch, type WatchSettings } from '@machiakari/core/api/watches';
 import { z } from 'zod';
+import { centreOf } from './view-address';
 
 /** A watch while it is being edited, when it may not have a centre yet. */
 export type WatchDraft = Omit<WatchSettings, 'centerLat' | 'centerLng'> &
   Partial<Pick<NewWatch, 'centerLat' | 'centerLng' | 'addressProof'>>;
+
+export const draftCentre = ({ centerLat, centerLng }: WatchDraft) =>
+  centreOf({ lat: centerLat, lng: centerLng });
 
 const linkSchema = z.object({
   name: z.string().catch(''),

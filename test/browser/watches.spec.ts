@@ -98,3 +98,19 @@ test('the editor’s presets keep fraud quiet and let city-wide notices in, and 
   await publish(server, [{ ...kofuHills, category: 'fraud' }]);
   await expect(banners(page)).toContainText(/Fraud.*Family area/);
 });
+
+test('the editor says which categories no source reports at the centre', async ({ app, page, server }) => {
+  const akita = { lat: 39.72, lng: 140.1 };
+  await publish(server, [{ ...akita, category: 'animal_sighting' }]);
+  await app.open(`/watch/new?${new URLSearchParams(akita)}`, { member: await server.signIn() });
+  await page.getByRole('radio', { name: 'My child' }).click();
+  await expect(page.getByText('9 of 10 categories have no source here')).toBeInViewport();
+  await expect(page.getByText('expect no alerts for: Approach to a child')).toContainText(
+    'Covered: Animal sighting.',
+  );
+  await expectAccessible(page);
+
+  await app.open(`/watch/new?${new URLSearchParams({ ...akita, categories: 'animal_sighting' })}`);
+  await expect(page.getByText('Each of these categories has a current source here.')).toBeVisible();
+  await expect(page.getByText('no source here')).toBeHidden();
+});

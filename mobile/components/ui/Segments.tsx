@@ -4,6 +4,8 @@ import { themed, useStyles } from '@/hooks/use-theme';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
+const TOO_SHORT_TO_WRAP = 3;
+
 interface Props<Value> {
   label: string;
   options: readonly { value: Value; label: string; spokenLabel?: string }[];
@@ -34,7 +36,7 @@ export function Segments<Value extends string | number>({
             aria-checked={chosen}
             aria-label={option.spokenLabel}
             onPress={() => onChange(option.value)}
-            style={styles.target}
+            style={[styles.target, option.label.length > TOO_SHORT_TO_WRAP && styles.wrapping]}
           >
             <View style={[styles.segment, chosen && styles.chosen]}>
               <Text kind="secondary" centred bold={chosen} tone={chosen ? 'onBrand' : 'text'}>
@@ -51,7 +53,8 @@ export function Segments<Value extends string | number>({
 const sheets = themed((theme) => ({
   track: { flexDirection: 'row', borderRadius: 24 },
   ground: { backgroundColor: theme.inset, borderWidth: 1, borderColor: theme.hairline },
-  target: { flexGrow: 1, flexShrink: 1, minHeight: TOUCH_TARGET, minWidth: TOUCH_TARGET, padding: 3 },
+  target: { flexGrow: 1, minHeight: TOUCH_TARGET, minWidth: TOUCH_TARGET, padding: 3 },
+  wrapping: { flexShrink: 1 },
   segment: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: 9, borderRadius: 20 },
   chosen: { backgroundColor: theme.brand },
 }));

@@ -2,6 +2,8 @@ import { EMAIL_MODES, type EmailMode } from '@machiakari/core/api/watches';
 import { useState } from 'react';
 import { MenuGroup, MenuRow } from '@/components/ui/MenuRow';
 import { Section } from '@/components/ui/Section';
+import { Segments } from '@/components/ui/Segments';
+import { Text } from '@/components/ui/Text';
 import { editorWords } from '@/constants/i18n/watch-editor';
 import { useAlertSettings } from '@/hooks/use-alert-settings';
 import type { DraftEditing } from '@/hooks/use-watch-form';
@@ -28,17 +30,13 @@ export function EmailFields({ draft: { emailMode, notifyMode }, change }: DraftE
         <PushWarning onUseEmail={emailMode === 'off' ? () => choose('instant') : undefined} />
       )}
       <Section title={words.email}>
-        <MenuGroup choiceOf={words.email}>
-          {EMAIL_MODES.map((mode) => (
-            <MenuRow
-              key={mode}
-              label={words.emailModes[mode]}
-              detail={mode === 'digest' ? words.digestHint : undefined}
-              control={{ role: 'radio', checked: mode === emailMode }}
-              onPress={() => choose(mode)}
-            />
-          ))}
-        </MenuGroup>
+        <Segments
+          label={words.email}
+          options={EMAIL_MODES.map((value) => ({ value, label: words.emailModes[value] }))}
+          value={emailMode}
+          onChange={choose}
+        />
+        {emailMode === 'digest' && <Text kind="secondary">{words.digestHint}</Text>}
         {emailMode !== 'off' && (
           <MenuGroup>
             <MenuRow

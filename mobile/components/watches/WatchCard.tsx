@@ -43,7 +43,7 @@ export function WatchCard({ watch }: { watch: Watch }) {
       }
       aside={
         unseenCount > 0 ? (
-          <View role="img" aria-label={newCount(unseenCount)}>
+          <View collapsable={false} role="img" aria-label={newCount(unseenCount)}>
             <CountBadge count={unseenCount} />
           </View>
         ) : (

@@ -16,6 +16,8 @@ import { useWords } from '@/hooks/use-words';
 import type { WatchDraft } from '@/utils/watch-draft';
 import { AlertFields } from './AlertFields';
 import { AreaFields } from './AreaFields';
+import { CategoryFields } from './CategoryFields';
+import { CoverageGap } from './CoverageNotice';
 import { StartingPoints } from './StartingPoints';
 
 export function WatchEditor({ initial, id }: { initial: WatchDraft; id?: string }) {
@@ -31,6 +33,7 @@ export function WatchEditor({ initial, id }: { initial: WatchDraft; id?: string 
   const footer = (
     <>
       {problem ? <Notice text={problem} /> : <FailureNotice error={saving.error} />}
+      <CoverageGap draft={editing.draft} />
       <View style={styles.buttons}>
         {remove && (
           <Button kind="destructive" label={common.delete} onPress={() => setAskingToDelete(true)} />
@@ -43,7 +46,7 @@ export function WatchEditor({ initial, id }: { initial: WatchDraft; id?: string 
     <Screen title={id ? titles.edit : titles.add}>
       <ScrollBody footer={footer}>
         {problems.limit && <Notice warning text={problems.limit} />}
-        {!id && <StartingPoints {...editing} />}
+        {!id && initial.categories.length === 0 && <StartingPoints {...editing} />}
         <Field
           label={words.name}
           placeholder={words.nameExample}
@@ -54,6 +57,7 @@ export function WatchEditor({ initial, id }: { initial: WatchDraft; id?: string 
           onChangeText={(typed) => editing.change({ name: typed })}
         />
         <AreaFields {...editing} problem={problems.centre} />
+        <CategoryFields {...editing} />
         <AlertFields {...editing} />
       </ScrollBody>
       <DiscardQuestion guard={guard} />
