@@ -4,8 +4,8 @@ import { useConnection } from '@/context/ConnectionContext';
 import { themed, useStyles } from '@/hooks/use-theme';
 import { useFailureText, useWords } from '@/hooks/use-words';
 import { Button, type Action } from './Button';
+import { CentredText } from './CentredText';
 import { Icon, type IconName } from './Icon';
-import { Text } from './Text';
 
 export interface PromptProps {
   icon: IconName;
@@ -22,14 +22,8 @@ export function Prompt({ icon, title, body, action }: PromptProps) {
       <View style={styles.disc}>
         <Icon name={icon} size={34} tone="brandText" />
       </View>
-      <Text kind="section" centred>
-        {title}
-      </Text>
-      {!!body && (
-        <Text tone="secondaryText" centred>
-          {body}
-        </Text>
-      )}
+      <CentredText kind="section">{title}</CentredText>
+      {!!body && <CentredText tone="secondaryText">{body}</CentredText>}
       {action && <Button {...action} style={styles.action} />}
     </View>
   );
@@ -51,6 +45,7 @@ export function FailurePrompt({ error, onRetry }: { error: unknown; onRetry: () 
 const sheets = themed((theme) => ({
   prompt: {
     flexGrow: 1,
+    width: '100%',
     maxWidth: 420,
     alignSelf: 'center',
     alignItems: 'center',

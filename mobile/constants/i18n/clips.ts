@@ -4,7 +4,7 @@ export const clipWords = defineWords(
   {
     summary: (count: number) => `${count.toLocaleString('ja')}件・左スワイプで外せます`,
     invitation: 'サインインして、気になる情報をクリップ',
-    empty: 'クリップした情報がここに並びます。',
+    empty: 'クリップした情報がここに並びます',
     emptyHint: '気になる情報を開いて「クリップ」を押しておくと、オフラインのときでも読み返せます。',
     gone: 'この情報は掲載が終了しました',
     clippedOn: (day: string) => `${day}にクリップ`,

@@ -31,7 +31,7 @@ export const commonWords = defineWords(
       title: 'スマートフォンアプリの機能です',
       body: '見守り、通知、クリップ、投稿は、iPhone・Android の「まちあかり」アプリでご利用いただけます。',
     },
-    signInHint: 'パスワードは不要です。メールで届く6桁のコードでサインインできます。',
+    signInHint: 'パスワードは不要です。メールで6桁のコードをお送りします。',
     missingPage: 'このページは見つかりません',
     toMap: '地図を見る',
   },

@@ -7,7 +7,7 @@ export const inboxWords = defineWords(
     unread: '未読',
     readAll: 'すべて既読にする',
     empty: {
-      title: 'お知らせは、まだありません',
+      title: 'お知らせはまだありません',
       body: '見守り中の地域に新しい情報が出ると、ここに届きます。',
     },
   },

@@ -23,9 +23,9 @@ export const postDetailWords = defineWords(
       done: '投稿者をブロックしました',
     },
     blocks: {
-      title: 'ブロックした投稿者',
+      title: 'ブロック一覧',
       invitation: 'サインインしてブロックを管理する',
-      empty: { title: 'ブロックした投稿者はいません', body: '投稿を開くと、その投稿者をブロックできます。' },
+      empty: { title: 'ブロック中の人はいません', body: '投稿を開くと、その投稿者をブロックできます。' },
       authorOf: (type: string) => `「${type}」の投稿者`,
       end: '解除',
     },

@@ -10,7 +10,7 @@ export const watchWords = defineWords(
     edit: '見守りを編集',
     empty: {
       title: '検索条件を保存して、地域を見守りましょう',
-      body: '自宅、学校、離れて暮らす家族のまち。\n新しい情報が出たらお知らせします。',
+      body: '自宅、学校、離れて暮らす家族のまち。新しい情報が出たらお知らせします。',
     },
     toSearch: '検索する',
     modes: { push: 'すぐに通知', badge: 'バッジのみ', off: 'オフ' },
