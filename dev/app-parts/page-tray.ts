@@ -2,6 +2,7 @@ import type { WatchAlert } from '@machiakari/core/api/notifications';
 import { lanternSvg } from '@machiakari/core/lantern';
 
 const SHOWN_MS = 12_000;
+const ICON_SHOWN_MS = 5000;
 const ICON = `url("data:image/svg+xml,${encodeURIComponent(lanternSvg({ groundRadius: 24, scale: 0.78 }))}")`;
 
 // These are the system's looks, not the app's, so they do not come from its theme.
@@ -15,10 +16,10 @@ const STYLES = `
 .tray button:first-child { flex: 1; min-height: 62px; padding: 12px 0 12px 60px; text-align: start;
   background: ${ICON} 12px center / 38px no-repeat; }
 .tray b { display: block; }
-.app-icon { position: fixed; z-index: 9999; top: 3px; left: 3px; width: 22px; height: 22px;
-  background: ${ICON} center / cover; pointer-events: none; }
-.app-icon b { position: absolute; top: -2px; left: 14px; padding: 0 4px; border-radius: 8px; background: #c62828;
-  color: #fff; font: bold 11px/15px system-ui, sans-serif; }`;
+.app-icon { position: fixed; z-index: 9999; bottom: 140px; left: 14px; width: 44px; height: 44px; border-radius: 11px;
+  background: ${ICON} center / cover; box-shadow: 0 4px 16px #0005; opacity: 0; pointer-events: none; }
+.app-icon b { position: absolute; top: -6px; left: 32px; padding: 0 6px; border-radius: 10px; background: #c62828;
+  color: #fff; font: bold 13px/20px system-ui, sans-serif; }`;
 
 function element(tag: string, attributes: Record<string, string>, ...children: (Node | string)[]) {
   const made = document.createElement(tag);
@@ -46,6 +47,8 @@ export function pageTray(onTap: (alert: WatchAlert) => void) {
       tray.prepend(banner);
     },
     async badge(count: number) {
+      // On a phone the icon never lies over the app, so here it shows only when its number changes.
+      if (icon.textContent !== String(count)) icon.animate({ opacity: [1, 1] }, ICON_SHOWN_MS);
       icon.hidden = count === 0;
       icon.ariaLabel = `App badge: ${count}`;
       icon.replaceChildren(element('b', {}, String(count)));
