@@ -1,17 +1,18 @@
 import { BIZUDPGothic_400Regular } from '@expo-google-fonts/biz-udpgothic/400Regular';
 import { BIZUDPGothic_700Bold } from '@expo-google-fonts/biz-udpgothic/700Bold';
-import { FontDisplay } from 'expo-font';
-import { Platform } from 'react-native';
+import { BROWSER_FONTS } from '@machiakari/core/typeface';
+import { Platform, type TextStyle } from 'react-native';
 
-export const FONT_FILES = {
-  BIZUDPGothicRegular: { uri: BIZUDPGothic_400Regular, display: FontDisplay.SWAP },
-  BIZUDPGothicBold: { uri: BIZUDPGothic_700Bold, display: FontDisplay.SWAP },
-};
+const inBrowser = Platform.OS === 'web';
 
-// A browser paints with the system's font while ours is on its way.
-const MEANWHILE = Platform.OS === 'web' ? ', system-ui, sans-serif' : '';
+/** What a phone loads from its bundle. At megabytes each they are too much for a browser, which gets slices. */
+export const FONT_FILES: Record<string, number> = inBrowser
+  ? {}
+  : { BIZUDPGothicRegular: BIZUDPGothic_400Regular, BIZUDPGothicBold: BIZUDPGothic_700Bold };
 
-export const FONT_FAMILIES = {
-  regular: `BIZUDPGothicRegular${MEANWHILE}`,
-  bold: `BIZUDPGothicBold${MEANWHILE}`,
-};
+export const TYPEFACE: Record<'regular' | 'bold', TextStyle> = inBrowser
+  ? {
+      regular: { fontFamily: BROWSER_FONTS, fontWeight: 'normal' },
+      bold: { fontFamily: BROWSER_FONTS, fontWeight: 'bold' },
+    }
+  : { regular: { fontFamily: 'BIZUDPGothicRegular' }, bold: { fontFamily: 'BIZUDPGothicBold' } };

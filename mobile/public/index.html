@@ -6,6 +6,7 @@
     <meta name="color-scheme" content="light dark" />
     <meta name="description" content="警察や自治体が公表した事件・事故の情報を、ひとつの地図で。" />
     <title>まちあかり Machiakari</title>
+    <link rel="stylesheet" href="/app/opening.css" />
     <style>
       html,
       body,
@@ -29,6 +30,6 @@
         The map needs JavaScript. The <a href="/statistics?lang=en">statistics</a> work without it.
       </p>
     </noscript>
-    <div id="root"></div>
+    <div id="root"><div id="opening" role="img" aria-label="まちあかり"></div></div>
   </body>
 </html>

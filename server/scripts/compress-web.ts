@@ -4,8 +4,10 @@ import { promisify } from 'node:util';
 import { brotliCompress, constants, gzip } from 'node:zlib';
 import { WEB_BUILD } from '../src/web/build-folder';
 
-// The bundle and the fonts are megabytes each: too much to compress again for every visitor.
-const names = (await readdir(WEB_BUILD, { recursive: true })).filter((name) => /\.(js|css|ttf)$/.test(name));
+// The bundle is megabytes: too much to compress again for every visitor.
+const names = (await readdir(WEB_BUILD, { recursive: true })).filter((name) =>
+  /(\.js|\.css|Icons.*\.ttf)$/.test(name),
+);
 
 await Promise.all(
   names.map(async (name) => {
@@ -14,7 +16,7 @@ await Promise.all(
     await writeFile(`${path}.gz`, await promisify(gzip)(bytes));
     await writeFile(
       `${path}.br`,
-      await promisify(brotliCompress)(bytes, { params: { [constants.BROTLI_PARAM_QUALITY]: 9 } }),
+      await promisify(brotliCompress)(bytes, { params: { [constants.BROTLI_PARAM_QUALITY]: 10 } }),
     );
   }),
 );

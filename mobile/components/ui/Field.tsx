@@ -1,6 +1,6 @@
 import { useState, type ReactNode, type Ref } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
-import { FONT_FAMILIES } from '@/constants/fonts';
+import { TYPEFACE } from '@/constants/fonts';
 import { useDisplay } from '@/context/DisplayContext';
 import { themed, useStyles } from '@/hooks/use-theme';
 import { Icon, type IconName } from './Icon';
@@ -102,7 +102,7 @@ const sheets = themed((theme) => ({
     minHeight: 46,
     paddingRight: 12,
     color: theme.text,
-    fontFamily: FONT_FAMILIES.regular,
+    ...TYPEFACE.regular,
     outlineWidth: 0,
     outlineStyle: 'solid',
   },

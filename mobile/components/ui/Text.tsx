@@ -1,5 +1,5 @@
 import { Text as NativeText, type TextProps } from 'react-native';
-import { FONT_FAMILIES } from '@/constants/fonts';
+import { TYPEFACE } from '@/constants/fonts';
 import { useDisplay } from '@/context/DisplayContext';
 
 const KINDS = {
@@ -33,7 +33,7 @@ export function Text({ kind = 'body', tone, bold, centred, fixedSize, style, ...
   const look = {
     fontSize,
     lineHeight: Math.round(fontSize * (size > 16 ? 1.3 : 1.45)),
-    fontFamily: (bold ?? usuallyBold) ? FONT_FAMILIES.bold : FONT_FAMILIES.regular,
+    ...((bold ?? usuallyBold) ? TYPEFACE.bold : TYPEFACE.regular),
     color: theme[tone ?? (size < 15 ? 'secondaryText' : 'text')],
   };
   return (

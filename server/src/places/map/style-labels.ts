@@ -10,7 +10,7 @@ import { HUB_LINES } from './tile';
 
 export const SOURCE = 'base';
 
-const FONTS = ['Hiragino Sans', 'BIZ UDPGothic', 'Noto Sans CJK JP', 'Meiryo'];
+const FONTS = ['Hiragino Sans', 'Noto Sans CJK JP', 'Meiryo'];
 /** MapLibre takes the weight from the first name in the list, whether or not there is such a font. */
 const BOLD_FONTS = ['Hiragino Sans Bold', ...FONTS];
 const BLOCKS_FROM_ZOOM = 14;
