@@ -1,5 +1,5 @@
 import { DAY_MS, jstDay } from '@machiakari/core/time';
-import { tallyIncidents } from '../incidents/tally';
+import { countBySource, type tallyIncidents } from '../incidents/tally';
 import type { Services } from '../services';
 import { sourcesCovering, type CoveringSource } from '../sources/coverage/periods';
 import { sumByKey } from './sums';
@@ -17,8 +17,8 @@ export async function surveySources(services: Services, subject: Subject, counte
   const names = new Map(
     (await db.selectFrom('sources').selectAll().execute()).map(({ id, name }) => [id, name]),
   );
-  const countsOf = ({ others, fraudCalls }: Tallies) =>
-    sumByKey([...others.bySource, ...fraudCalls.bySource], (id) => names.get(id));
+  const byName = (counts: Iterable<[number, number]>) => sumByKey(counts, (id) => names.get(id));
+  const countsOf = ({ others, fraudCalls }: Tallies) => byName([...others.bySource, ...fraudCalls.bySource]);
   const heard = counted.flatMap((tallies) => [...countsOf(tallies).keys()]);
 
   /** Adds those of the named sources that are missing, as they stand nationally in that period. */
@@ -48,8 +48,8 @@ export async function surveySources(services: Services, subject: Subject, counte
       from: jstDay(edge.getTime() - slack),
       to: jstDay(edge.getTime() + slack),
     });
-    const edges = (await Promise.all([start, end].map((edge) => tallyIncidents(services, around(edge))))).map(
-      countsOf,
+    const edges = await Promise.all(
+      [start, end].map((edge) => countBySource(services, around(edge)).then(byName)),
     );
     return sources.map((source) =>
       inDoubt(source) ? { ...source, whole: edges.every((counts) => counts.has(source.name.ja)) } : source,

@@ -11,7 +11,7 @@ import { sameSources, surveySources, type Tallies } from './coverage';
 import { daysOf, periodBefore } from './period-before';
 import { scopeOfFilter, type Scope } from './scope';
 import { subAreasOf } from './sub-areas';
-import { commonestFirst, sumByKey, sumOf } from './sums';
+import { commonestFirst, sumOf } from './sums';
 import { attributesIn, descriptionsIn } from './traits';
 
 /** The figures, and what they are about. */

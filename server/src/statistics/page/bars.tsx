@@ -15,7 +15,7 @@ import { linkToAttribute } from './answers';
 import { ChartCard, lengthOf } from './chart-card';
 import { walkFrom, type ViewProps } from './view';
 
-const SHOWN = { bars: 8, items: 6, areas: 24 };
+const SHOWN = { categories: 11, attributes: 8, items: 6, areas: 24 };
 
 /** "A black top" names a colour, and no garment. */
 const UNSPECIFIC_SHAPES = ['top', 'bottoms'];
@@ -62,19 +62,21 @@ export function ChangeMark({ view, change }: ViewProps & { change: Change | null
   return <span class="change">{texts[change.trend]}</span>;
 }
 
-const restNote = ({ view, rows }: Omit<RowsProps, 'section'>) =>
-  rows.length > SHOWN.bars && view.words.moreInTable(rows.length - SHOWN.bars);
+const restNote = ({ words }: ViewProps['view'], unshown: number) => unshown > 0 && words.moreInTable(unshown);
 
 export function CategoryBars({ view }: ViewProps) {
   const { words, language, figures } = view;
   const rows = figures.byCategory;
   const { period } = figures.comparison;
   const compared = period !== null && rows.some(({ change }) => change);
-  const notes = [restNote({ view, rows }), compared && words.changeNote(datesText(period, language))];
+  const notes = [
+    restNote(view, rows.length - SHOWN.categories),
+    compared && words.changeNote(datesText(period, language)),
+  ];
   return (
     <ChartCard view={view} section="category" notes={notes}>
       <ul class="bars">
-        {rows.slice(0, SHOWN.bars).map(({ code, name, count, change }) => (
+        {rows.slice(0, SHOWN.categories).map(({ code, name, count, change }) => (
           <Bar
             key={code}
             label={name[language]}
@@ -93,9 +95,9 @@ export function CategoryBars({ view }: ViewProps) {
 
 export function AttributeBars({ view, section, rows }: RowsProps) {
   return (
-    <ChartCard view={view} section={section} notes={[restNote({ view, rows })]}>
+    <ChartCard view={view} section={section} notes={[restNote(view, rows.length - SHOWN.attributes)]}>
       <ul class="bars">
-        {rows.slice(0, SHOWN.bars).map(({ code, name, count }) => (
+        {rows.slice(0, SHOWN.attributes).map(({ code, name, count }) => (
           <Bar
             key={code}
             emblem={section === 'animal' ? { category: 'animal_sighting', attribute: code } : undefined}

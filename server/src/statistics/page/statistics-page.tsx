@@ -20,7 +20,7 @@ function Breakdown({ view }: ViewProps) {
   return (
     <>
       <h2>{view.words.breakdown}</h2>
-      <div class={byCategory.length > 5 ? 'pair tall-first' : 'pair'}>
+      <div class={byCategory.length > 7 ? 'pair tall-first' : 'pair'}>
         <CategoryBars view={view} />
         <MonthChart view={view} section="month" months={view.figures} />
         <HourChart view={view} />

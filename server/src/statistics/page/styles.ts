@@ -40,7 +40,7 @@ main a:active { opacity: 0.65; }
 .candidates a { display: flex; flex-wrap: wrap; align-items: baseline; gap: 0 10px; padding: 11px 0; text-decoration: none; }
 .candidates a + a, .sources li + li { border-top: 1px solid var(--hairline); }
 .segments { display: flex; flex: 1 1 280px; max-width: 400px; margin: 4px 0; border-radius: 22px; background: var(--card); box-shadow: inset 0 0 0 1px var(--hairline); }
-.segments a { flex: auto; padding: 11px 4px; border-radius: 22px; color: var(--text); font-size: 0.8125rem; text-align: center; text-decoration: none; }
+.segments a { flex: auto; min-width: 44px; padding: 11px 4px; border-radius: 22px; color: var(--text); font-size: 0.8125rem; text-align: center; text-decoration: none; }
 .chips { display: flex; flex-wrap: wrap; gap: 0 6px; }
 .chips:empty { display: none; }
 /* A chip looks 36 high, and its clear border makes it 44 for a thumb. */
