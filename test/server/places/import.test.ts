@@ -2,6 +2,7 @@ import { once } from 'node:events';
 import { readFileSync } from 'node:fs';
 import { createServer } from 'node:http';
 import { gzipSync } from 'node:zlib';
+import { zipSync } from 'fflate';
 import iconv from 'iconv-lite';
 import { afterAll, beforeAll, expect, it, onTestFinished } from 'vitest';
 import { admin } from '../../support/processes';
@@ -55,6 +56,14 @@ it("takes new towns and points from the ministry's table, and keeps the readings
   expect(counts).toEqual({ towns: 2, schools: 0, changed: 2, skipped: 2 });
   expect(await locate('新宿区内藤町')).toMatchObject({ lat: 35.685, nameEn: 'Naitomachi, Shinjuku, Tokyo' });
   expect((await locate('札幌市大通西1')).town).toBe('大通西一丁目');
+});
+
+it('passes over the metadata that is zipped with a table', async () => {
+  const archive = zipSync({
+    'md_13.xml': Buffer.from('<?xml version="1.0"?><metadata/>'),
+    '13.csv': Buffer.from(`${MLIT_HEADER}\n13,東京都,13104,新宿区,5,見本町,35.7,139.72\n`),
+  });
+  expect(await addPlaces(server, { name: '13.zip', body: [archive] })).toMatchObject({ towns: 1 });
 });
 
 it('refuses another kind of table, and says what it expects', async () => {

@@ -19,6 +19,7 @@ describe('before any import', () => {
       ['新宿', 'しんじゅ', 'しんじゅk', 'ｼﾝｼﾞｭｸ', 'Shinjuku', 'sinzyuku-ku', 'Shinjuku City, Tokyo'],
     ],
     ['新宿駅', ['新宿駅', 'しんじゅくえき', 'Shinjuku station', 'shinjuku st', 'JR新宿駅']],
+    ['渋谷駅', ['渋谷駅ハチ公口', '渋谷駅の近く', 'near Shibuya station', 'Shibuya Station east exit']],
     ['東京都', ['東京', 'Tōkyō', 'toukyou', 'Tohkyoh']],
     ['新橋駅', ['shimbashi', 'sinbasi']],
     ['四ツ谷駅', ['四谷駅']],

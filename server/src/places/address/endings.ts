@@ -5,7 +5,8 @@ const DASH = '[-‐‑‒–—―−─━ーの]';
 const NAME_CHARACTER = '[\\p{sc=Han}\\p{sc=Hiragana}\\p{sc=Katakana}ー]';
 
 const AFTER_A_NAME = new RegExp(
-  '^(?:' +
+  // A lot's letter may stay where its number has been left out: 平井町甲の路上.
+  '^[甲乙丙]?(?:' +
     [
       // A number, unless it is part of a longer name: 永山3条, 西5線, 中3番町.
       '\\d+(?!\\d|条|線|番[町丁])',
@@ -15,6 +16,8 @@ const AFTER_A_NAME = new RegExp(
       // Lots that are lettered: 甲12, イ3.
       '(?:[甲乙丙丁戊己庚辛壬癸]|\\p{sc=Katakana})(?:\\d|$)',
       '[大小]?字|地[内先区域]|[付附]近|周辺|界隈|一[帯円]|方面|路上|[市区町村都道府県国]道|無?番地|番外地|官有|在住|居住|全域|及び|又は',
+      // Reports run the kind of spot into the town's name: 別府町店舗駐車場.
+      '(?:一般|共同|集合)住宅|住宅(?:内|敷地)|民家|アパート|マンション|店[舗内]|敷地内|(?:屋[内外]|商業|公共|児童)?施設|駐[車輪]場|歩道|空き地|河川敷|公園内|山林内',
       '[内先他等](?!\\p{sc=Han})',
       // の joins the parts of many names, such as 中の島 and 緑の丘.
       'の(?!\\p{sc=Han}{1,5}町)(?!\\p{sc=Han}?[町丘台森里島宮内原沢杜郷浦谷口](?!\\p{sc=Han}))(?![ぁ-ん]{2,}[町丘台野\\d])',

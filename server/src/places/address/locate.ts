@@ -7,6 +7,8 @@ import type { Reading } from './match-town';
 
 const LONGEST_ADDRESS = 200;
 const PREAMBLE = /^[\s・･「『(（"']*(?:日本国?[、,\s]+)?(?:〒?\s*[0-9０-９]{3}[-‐−ー－]?[0-9０-９]{4})?/;
+/** In Hokkaido people write 北1西2 for 北1条西2丁目. */
+const MISSING_JO = /(?<=[北南][0-9０-９]{1,2})(?=[東西][0-9０-９])/;
 
 function areaNamedBy(match: AddressMatch | undefined): Area | undefined {
   return match?.place ? areaOf(match.place.municipalityCode ?? match.place.prefectureCode) : undefined;
@@ -24,7 +26,7 @@ function matchRepeating(reading: Reading, start: number, scope: Area[]): Address
 }
 
 export function locate(holdings: Holdings, address: string, scope: Area[]): Place | null {
-  const text = address.slice(0, LONGEST_ADDRESS).replace(PREAMBLE, '');
+  const text = address.slice(0, LONGEST_ADDRESS).replace(PREAMBLE, '').replace(MISSING_JO, '条');
   const reading = { holdings, folded: fold(text) };
   const full = matchRepeating(reading, 0, scope);
   if (full?.place?.town) return full.place;

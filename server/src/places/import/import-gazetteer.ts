@@ -51,13 +51,13 @@ async function* numberedBatches({ table, rows }: PlaceFile, counts: GazetteerImp
 export function importGazetteer(db: Db, source: FileSource): Promise<GazetteerImport> {
   return db.transaction().execute(async (tx) => {
     const counts = { towns: 0, schools: 0, changed: 0, skipped: 0 };
+    // The ministry's archives hold notes and metadata beside the table.
+    const passedOver: string[] = [];
     for await (const document of openDocuments(source, { isHeader: isTownHeader })) {
       const file = readPlaces(document);
       if (!file) {
-        throw new OperatorError(
-          `${document.name} is neither a table of towns (with the columns 市区町村コード, 大字町丁目名, 緯度 and 経度) ` +
-            'nor the GeoJSON of schools (国土数値情報 P29).',
-        );
+        passedOver.push(document.name);
+        continue;
       }
       await takeTurn(tx, 'gazetteer');
       for await (const batch of numberedBatches(file, counts)) {
@@ -68,6 +68,12 @@ export function importGazetteer(db: Db, source: FileSource): Promise<GazetteerIm
           ) ${UPSERTS[file.table]}`.execute(tx);
         counts.changed += Number(numAffectedRows);
       }
+    }
+    if (passedOver.length > 0 && counts.towns + counts.schools === 0) {
+      throw new OperatorError(
+        `${passedOver[0]} is neither a table of towns (with the columns 市区町村コード, 大字町丁目名, 緯度 and 経度) ` +
+          'nor the GeoJSON of schools (国土数値情報 P29).',
+      );
     }
     if (counts.changed > 0) await announce(tx, 'gazetteer');
     return counts;

@@ -24,6 +24,8 @@ const SHORT_FORMS: [RegExp, string][] = [
   [/\bprimary school/, 'elementary school'],
   [/\bmiddle school/, 'junior high school'],
   [/(?<=.[都道府県市区町村])立(?=.+[小中高幼大])|^[都道府県市区町村私]立/, ''],
+  [/^(?:near|around) | ?の?(?:周辺|付近|近[く辺]|あたり|エリア)$/, ''],
+  [/(?<=駅) ?(?:.{1,4}口|前|構内)$|(?<=station) \w+ exit$/, ''],
   [/^jr ?(?=.+(?:駅|station))/, ''],
 ];
 
