@@ -16,6 +16,13 @@ it.each([
     '■犯人の特徴\n・白色ヘルメット\n■使用車両（オートバイ）\n・赤色っぽいスクーター',
     'helmet:white scooter:red',
   ],
+  ['the heading 不審者等', '■不審者等\n男1名、30歳位、黒色コート', 'coat:black'],
+  [
+    'an age that opens the first of two people',
+    '特徴：20歳位、赤色パーカー、同伴者：30歳位、黒色コート',
+    'hoodie:red',
+  ],
+  ["a car's body and paint", '特徴：40歳位、白色ハッチバック(ドアの塗装が剥げている)', 'car:white'],
   [
     'a vehicle section alone',
     '■不審者の特徴\n・不明\n■使用車両（自転車）\n・青色っぽいスポーツタイプ',

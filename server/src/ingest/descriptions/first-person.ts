@@ -19,7 +19,7 @@ function traitOf(token: Token, several: boolean): string | undefined {
 
 function endOfFirst(tokens: Token[], several: boolean): number {
   const seen = new Map<string, { index: number; word: string }>();
-  let lastBreak = 0;
+  let lastBreak = -1;
   let lastStop = 0;
   let lastItem = -1;
   let closedAt = -1;

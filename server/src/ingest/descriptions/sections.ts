@@ -10,7 +10,7 @@ const VEHICLE = '(?:(?:使用|逃走|利用|不審)車両?(?:の特徴)?|車両?
 const LABEL_END = '[等]?(?:[ \\t:】》〉>\\])(]|$)';
 
 const NAMED_HEADING = new RegExp(
-  `(?<!被害)${WHO}${LOOKS}|犯人像|^${BULLET}{0,6}(?:不審者|犯人|行為者)(?:[ :】]|の情報|$)`,
+  `(?<!被害)${WHO}${LOOKS}|犯人像|^${BULLET}{0,6}(?:不審者|犯人|行為者)等?(?:[ :】]|の情報|$)`,
   'gm',
 );
 const BARE_HEADING = new RegExp(

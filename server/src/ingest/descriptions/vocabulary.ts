@@ -91,7 +91,7 @@ const SIGNAL_WORDS: Record<Signal, string> = {
   // Longer words that hold one of ours. Complexion and origin are here so that they colour nothing.
   noise:
     '色不明 色は不明 色不詳 色等不明 浅黒 白人 黒人 無地 無職 フード付 フードつき フードの付 フードのつ 防犯カメラ ' +
-    '乗車 降車 下車 電車 駐車 停車 車内 車道 車種 車椅子 車いす 手押し車 シルバーカー バックミラー 男女 女子 男子 女の子 男の子 女装 女性用 男性用 女物 男物',
+    '乗車 降車 下車 電車 駐車 停車 車内 車道 車種 車椅子 車いす 手押し車 シルバーカー バックミラー 塗装が剥げ 塗装がはげ 男女 女子 男子 女の子 男の子 女装 女性用 男性用 女物 男物',
 };
 
 function spelt<Key extends string>(table: Partial<Record<Key, string>>, meaningOf: (key: Key) => Meaning) {
