@@ -13,6 +13,8 @@ export interface Row {
 /** Each loop over `rows` starts from the top, so a reader can survey a table before it reads it. */
 export interface Table {
   kind: 'table';
+  /** The words of the title rows above the header. */
+  caption: string;
   header: string[];
   rows: AsyncIterable<Row>;
 }

@@ -147,3 +147,34 @@ test('a row without a date, with a date in the future or with shifted cells is r
     expect.stringContaining('11 cells under 10 headers'),
   ]);
 });
+
+const TWO_ROW_HEADER = ['番号,発見日時,,,市町村', ',月,日,時刻,'];
+
+test.each([
+  ['令和6年度 クマ目撃情報', ['2024-11-03', '2025-02-04']],
+  ['2024年 クマ目撃情報(2025年1月9日更新)', ['2024-02-04', '2024-11-03']],
+  ['(令和7年3月5日9時時点)', ['2024-11-03', '2025-02-04']],
+])('below the title %s, a header of two rows gives months and days their years', async (title, days) => {
+  await load(lines(title, ...TWO_ROW_HEADER, '1,11,3,12:00,甲府市', '2,2,4,12:00,甲府市'));
+  expect((await stored()).map(({ occurredAt }) => occurredAt).sort()).toEqual(
+    days.map((day) => `${day}T03:00:00.000Z`),
+  );
+});
+
+test.each(['クマ目撃情報', '令和5年度から令和6年度'])('the title %s settles no year', async (title) => {
+  const { rejections } = await load(lines(title, ...TWO_ROW_HEADER, '1,11,3,12:00,甲府市'));
+  expect(rejections).toMatchObject([{ reason: expect.stringMatching(/11\/3.*year/) }]);
+});
+
+test('headers may be phrases, and a ditto mark repeats the cell above', async () => {
+  await load(lines('目撃した日付,目撃した時間帯,確認された場所', '2025/5/3,9:00,甲府市', '〃,10:00,同上'));
+  expect(await stored()).toMatchObject([
+    { municipality: '甲府市', occurredAt: '2025-05-03T00:00:00.000Z' },
+    { municipality: '甲府市', occurredAt: '2025-05-03T01:00:00.000Z' },
+  ]);
+});
+
+test("a column of a suspect's features becomes an avatar", async () => {
+  await load(lines('日時,場所,特徴', '2025/5/3,甲府市,黒色パーカー'), { category: 'suspicious_person' });
+  expect((await stored())[0].avatarSpec.items).toMatchObject([{ itemId: 'hoodie:black' }]);
+});

@@ -2,6 +2,10 @@ import type { Row, Table } from '../reader';
 
 export type HeaderTest = (cells: string[]) => boolean;
 
+interface Header extends Row {
+  caption?: string;
+}
+
 /** How many filled rows are looked at to find the header. */
 export const OPENING_ROWS = 30;
 
@@ -26,6 +30,14 @@ function labelCount({ cells }: Row): number {
   return cells.some((cell) => /^\d[^\p{L}]*$/u.test(cell)) ? 0 : new Set(cells.filter(Boolean)).size;
 }
 
+/** A name that spans several columns has their own names in the row below: 発見日時 over 月, 日 and 時刻. */
+function withSubheader(header: Row, next: Row | undefined): Row {
+  const spans = next && labelCount(next) > 1 && next.cells.some((cell, at) => cell && !header.cells[at]);
+  if (!spans || next.cells.some((cell) => /[\d０-９]/.test(cell))) return header;
+  const widest = next.cells.length > header.cells.length ? next : header;
+  return { line: next.line, cells: widest.cells.map((_, at) => next.cells[at] || header.cells[at] || '') };
+}
+
 /**
  * Finds the header below any title rows: the first row that the caller knows, else the first that looks like column
  * names. `doubt` is 0 for the former, and grows as the looks get poorer.
@@ -33,7 +45,7 @@ function labelCount({ cells }: Row): number {
 export function findHeader(
   opening: Row[],
   isHeader?: HeaderTest,
-): { header: Row; doubt: number } | undefined {
+): { header: Header; doubt: number } | undefined {
   const candidates = [
     opening.find(({ cells }) => isHeader?.(cells)),
     opening.find((row) => labelCount(row) > 2),
@@ -41,14 +53,22 @@ export function findHeader(
     opening[0],
   ];
   const doubt = candidates.findIndex(Boolean);
-  const header = candidates[doubt];
-  return header && { header, doubt };
+  const row = candidates[doubt];
+  if (!row) return undefined;
+  const at = opening.indexOf(row);
+  const joined = withSubheader(row, opening[at + 1]);
+  const caption = opening
+    .slice(0, at)
+    .flatMap(({ cells }) => cells)
+    .join(' ');
+  return { header: { ...(joined !== row && isHeader?.(joined.cells) ? joined : row), caption }, doubt };
 }
 
 /** The table below a header. `batches` starts from the top each time, so the rows can be gone through again. */
-export function tableBelow(header: Row, batches: () => AsyncIterable<Row[]> | Iterable<Row[]>): Table {
+export function tableBelow(header: Header, batches: () => AsyncIterable<Row[]> | Iterable<Row[]>): Table {
   return {
     kind: 'table',
+    caption: header.caption ?? '',
     header: header.cells,
     rows: {
       async *[Symbol.asyncIterator]() {

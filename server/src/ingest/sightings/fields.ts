@@ -1,7 +1,7 @@
 import { OperatorError } from '../../operator-error';
 import { bareHeader, foldHeader } from '../tables/columns';
 
-const SEEN = '(目撃|出没|発見|発生|確認|痕跡|被害|捕獲|事案|[/等の])';
+const SEEN = '(目撃|出没|発見|発生|確認|痕跡|被害|捕獲|事案|した|された|[/等の])';
 const SEEN_EN = '(sighting|sighted|seen|event|incident|observation|observed|occurrence|occurred)';
 
 /** The usual headers of each field, best first, as they are once folded and without remarks in brackets. */
@@ -13,7 +13,7 @@ const USUAL_NAMES = {
   date: [
     `${SEEN}+(年月日時?|日時|日付け?|月日|日)|${SEEN_EN}(date(time)?|at|on)|date(of)?${SEEN_EN}`,
     '年月日時?|日時|日付け?|月日|日にち|期日|date((and|[/&])?time)?|timestamp|when',
-    '(通報|受付|受理|報告|認知)(年月日|日時|日付?)|reported(at|on|date)|reportdate|datereported',
+    '(通報|受付|受理|報告|認知|情報提供)(年月日|日時|日付?)|reported(at|on|date)|reportdate|datereported',
   ],
   year: [`${SEEN}*年|西暦|year`],
   fiscalYear: [`${SEEN}*年度|fiscalyear`],
@@ -34,20 +34,21 @@ const USUAL_NAMES = {
   address: [
     `${SEEN}*(場所の?|地点の?)?(住所|所在地|地番)(情報|等)?|address`,
     `${SEEN}*(場所|地点|箇所|位置|地名|地)(名|等|の?詳細)?|${SEEN_EN}?(location|place|locality|site|where)(name)?`,
+    `詳細な?(場所|住所)|${SEEN}*場所(及び|と|/)?状況`,
   ],
-  lat: [`.*(緯度|北緯)(\\).*)?|(decimal|gps)?lat(itude)?`, '(point|座標)?y(座標)?'],
-  lng: [`.*(経度|東経)(\\).*)?|(decimal|gps)?(lng|lon|long|longitude)`, '(point|座標)?x(座標)?'],
+  lat: [`.*(緯度|北緯)(\\).*|(10|十)進.*)?|(decimal|gps)?lat(itude)?`, '(point|座標)?y(座標)?'],
+  lng: [`.*(経度|東経)(\\).*|(10|十)進.*)?|(decimal|gps)?(lng|lon|long|longitude)`, '(point|座標)?x(座標)?'],
   coordinates: ['緯度[,/、]?経度|座標|latl(ng|ong?)|coordinates'],
   title: ['件名|表題|タイトル|title|subject'],
   animal: ['獣種名?|鳥?獣[類名]|(動物|鳥獣|獣)(種|名|の種類)?|種名|species|animal(type)?'],
   kind: [`(情報|${SEEN}*)(種別|区分|種類)|${SEEN_EN}?(type|kind)`],
   description: [
     `${SEEN}*(時の?)?(状況|内容|概要|詳細|様子|説明)等?|目撃時の(クマ|熊)(の.*)?|description|summary|details?|situation`,
-    '備考|摘要|特記事項|コメント|(note|remark|comment)s?',
+    '備考|摘要|特記事項|コメント|メモ|(note|remark|comment)s?',
   ],
   // Only what is listed is ever shown, so a column of names or telephone numbers stays out.
   details: [
-    `${SEEN}*(頭数|個体数)|体長|大きさ|推定年齢|単独か親子|目撃した環境|人身被害(の有無)?|その後の対応|対応(状況)?|count|size`,
+    `${SEEN}*(頭数|個体数)|体長|大きさ|推定年齢|単独か親子|目撃した環境|人身被害(の有無)?|((不審者|犯人|行為者)の?)?特徴|その後の対応|対応(状況)?|count|size`,
   ],
 };
 

@@ -6,10 +6,11 @@ import { place as placeOnMap } from '../place';
 import type { ReadContext, Reader, Reading, ReadOptions, Table } from '../reader';
 import { refuseFuture } from '../tables/dates';
 import { survey, Tally } from '../tables/survey';
+import { yearsOfCaption } from './caption';
 import { checkMapping, findFields, hasDateAndPlace, type ColumnMapping } from './fields';
 import { identifier, IdSurvey } from './identity';
 import { publisherOf, type Animal } from './publishers';
-import { SightingRow } from './row';
+import { SightingRow, withoutDittos } from './row';
 import { whereOf } from './where';
 import { animalIn, animalOf, animalTitle, summaryOf, vagueTimeOf } from './words';
 
@@ -28,7 +29,8 @@ export function sightingsReader(options: ReadOptions): Reader {
     recognises: (document) =>
       document.kind === 'table' && hasDateAndPlace(findFields(document.header, mappingFor(document.header))),
     async *read(document, context) {
-      if (document.kind === 'table') yield* readSightings(document, mappingFor(document.header), context);
+      if (document.kind === 'table')
+        yield* readSightings(withoutDittos(document), mappingFor(document.header), context);
     },
   };
 }
@@ -57,7 +59,8 @@ async function* readSightings(
 ): AsyncGenerator<Reading> {
   checkMapping(table.header, options.columns ?? {});
   const positions = findFields(table.header, mapping);
-  const rowOf = (cells: string[]) => new SightingRow(cells, table.header, positions);
+  const yearOf = yearsOfCaption(table.caption);
+  const rowOf = (cells: string[]) => new SightingRow(cells, table.header, positions, yearOf);
   const surveyed = await surveyTable(table, rowOf, gazetteer);
 
   // Another publisher may have the same columns, and then its rows lie elsewhere.

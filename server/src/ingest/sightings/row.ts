@@ -1,12 +1,28 @@
 import type { LatLng } from '@machiakari/core/geo';
 import { foldTyping } from '@machiakari/core/text';
+import type { Table } from '../reader';
 import { checkWidth } from '../tables/columns';
 import { readPoint } from '../tables/coordinates';
 import { readDateAndTime, readYear, type Moment } from '../tables/dates';
+import { inFiscalYear, type YearOf } from './caption';
 import type { FieldPositions, SightingField } from './fields';
 
 const MONTH_AND_DAY = /^(\d{1,2})\s*[/月]\s*(\d{1,2})(?![\d/])日?(.*)$/s;
-const FISCAL_YEAR_START = 4;
+const DITTO = /^(?:〃|同上)$/;
+
+/** Clerks write 〃 for what the row above says. */
+export function withoutDittos(table: Table): Table {
+  const rows = {
+    async *[Symbol.asyncIterator]() {
+      let above: string[] = [];
+      for await (const { line, cells } of table.rows) {
+        above = cells.map((cell, at) => (DITTO.test(cell) ? (above[at] ?? cell) : cell));
+        yield { line, cells: above };
+      }
+    },
+  };
+  return { ...table, rows };
+}
 
 /** One row of a table of sightings, by field. */
 export class SightingRow {
@@ -14,6 +30,7 @@ export class SightingRow {
     private readonly cells: string[],
     private readonly header: string[],
     private readonly positions: FieldPositions,
+    private readonly yearOf: YearOf,
   ) {
     checkWidth(cells, header);
   }
@@ -60,7 +77,8 @@ export class SightingRow {
     if (!month) return date;
     const year =
       readYear(this.one('year')) ||
-      readYear(this.one('fiscalYear')) + (Number(month) < FISCAL_YEAR_START ? 1 : 0);
-    return year ? `${year}/${month}/${day} ${rest}` : date;
+      inFiscalYear(this.one('fiscalYear'))(Number(month)) ||
+      this.yearOf(Number(month));
+    return year ? `${year}/${month}/${day} ${rest}` : withMonth;
   }
 }
