@@ -2,6 +2,7 @@ import { useState, type ReactNode, type Ref } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
 import { TYPEFACE } from '@/constants/fonts';
 import { useDisplay } from '@/context/DisplayContext';
+import { useAnnouncement } from '@/hooks/use-announcement';
 import { themed, useStyles } from '@/hooks/use-theme';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
@@ -32,6 +33,7 @@ export function Field({
   const styles = useStyles(sheets);
   const { theme, textScale } = useDisplay();
   const [focused, setFocused] = useState(false);
+  useAnnouncement(error);
   return (
     <View style={styles.field}>
       <Text kind="secondary" tone="text" bold>
@@ -43,6 +45,8 @@ export function Field({
           aria-label={label}
           placeholderTextColor={theme.secondaryText}
           keyboardAppearance={theme.name}
+          // iOS scrolls the form to the caret only for a field that does not scroll itself.
+          scrollEnabled={input.multiline ? false : undefined}
           style={[
             styles.input,
             { fontSize: Math.round(16 * textScale) },

@@ -18,7 +18,8 @@ test('a screen that opens from a sheet fills the window, and any other is pushed
     'push',
     'push',
     'transparentModal',
-    APPLE ? 'fullScreenModal' : 'push',
+    // On Android every modal fills the window.
+    APPLE ? 'fullScreenModal' : 'modal',
   ]);
 });
 
