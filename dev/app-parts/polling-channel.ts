@@ -24,8 +24,10 @@ export function pollingChannel({ store, notifications, show }: Device): PushChan
     let timer: ReturnType<typeof setTimeout> | undefined;
 
     async function deliver() {
-      const page = await fetchInbox(http, { since: store.getItem(sinceKey) ?? undefined, limit: 1 }, signal);
-      const alerts = (await notifications.permission()) === 'granted' ? page.alerts : [];
+      const since = store.getItem(sinceKey) ?? undefined;
+      const page = await fetchInbox(http, { since, limit: 1 }, signal);
+      // A device that has just signed in is not told what was sent before.
+      const alerts = since && (await notifications.permission()) === 'granted' ? page.alerts : [];
       for (const alert of alerts) {
         if (signal.aborted) return;
         await show(alert);

@@ -71,7 +71,7 @@ onBothBackends((api) => {
     expect(await poll()).toMatchObject({ items: [], alerts: [], badge: 1 });
     expect((await member.get('/notifications')).body).toMatchObject({
       items: [{ incidentId: match }],
-      alerts: [],
+      alerts: [{ incidentId: match }],
     });
     expect(watchResultsSchema.parse((await member.get(`/watches/${watch.id}/incidents`)).body)).toMatchObject(
       {

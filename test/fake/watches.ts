@@ -14,7 +14,7 @@ import {
 } from '@machiakari/core/api/watches';
 import { LIMITS } from '@machiakari/core/limits';
 import { refusals } from '@machiakari/core/refusal';
-import { composeAlerts } from '@machiakari/core/rules/alerts';
+import { BUNDLE_WINDOW_MS, composeAlerts } from '@machiakari/core/rules/alerts';
 import { incidentMatcher } from '@machiakari/core/rules/incident-filter';
 import { badgeOf, searchOf } from '@machiakari/core/rules/watches';
 import { pageOf } from './paging';
@@ -122,20 +122,19 @@ export function fakeWatches({ now, incidents }) {
           watchName: watches.find(({ id }) => id === item.watchId)?.name ?? null,
         }));
       const listener = {
-        since: Number(since),
+        since: Number(since ?? all.findLast(({ sentAt }) => now() - sentAt >= BUNDLE_WINDOW_MS)?.round ?? 0),
         now: now(),
         language: user.language,
         watches: watchesOf(user),
       };
       return {
         ...pageOf(items.reverse(), query),
-        alerts:
-          since && !cursor
-            ? composeAlerts(
-                all.filter(({ watchIds }) => watchIds.length > 0),
-                listener,
-              )
-            : [],
+        alerts: !cursor
+          ? composeAlerts(
+              all.filter(({ watchIds }) => watchIds.length > 0),
+              listener,
+            )
+          : [],
         badge: badgeOf(watchesOf(user).map(counted)),
         unread: all.filter(({ readAt }) => !readAt).length,
         since: String(round),

@@ -32,6 +32,16 @@ export async function latestRound(db: Db): Promise<number> {
   return (await db.selectNoFrom(LATEST_ROUND.as('seq')).executeTakeFirstOrThrow()).seq;
 }
 
+/** The latest round that was sent by then, or 0. */
+export async function roundSentBy(db: Db, instant: Date): Promise<number> {
+  const round = await db
+    .selectFrom('alert_rounds')
+    .select(({ fn }) => fn.max('seq').as('seq'))
+    .where('sent_at', '<=', instant)
+    .executeTakeFirst();
+  return round?.seq ?? 0;
+}
+
 /** Some consecutive rounds, with the lower bounds by which an index finds their notifications. */
 export interface RoundSpan {
   since: number;
