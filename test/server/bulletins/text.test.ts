@@ -26,12 +26,15 @@ describe('the time', () => {
     });
   });
 
-  test.each(['先日', '2月30日', '6月20日'])('%s gives none', (words) => {
-    expect(read(`${words}、新宿区で断水がありました。`)).toMatchObject({
-      occurredAt: null,
-      timePrecision: 'unknown',
-    });
-  });
+  test.each(['先日', '先週の午後3時ころ', '4月上旬の午後5時ころ', '2月30日', '6月20日'])(
+    '%s gives none',
+    (words) => {
+      expect(read(`${words}、新宿区で断水がありました。`)).toMatchObject({
+        occurredAt: null,
+        timePrecision: 'unknown',
+      });
+    },
+  );
 
   test('a date without a year is the last such day, across New Year too', () => {
     const minutes = fc.integer({ min: 0, max: 4 * 365 * 1440 });
@@ -60,6 +63,8 @@ describe('the place', () => {
     ['堺市堺区向陵西町3丁2-1', '大阪府堺市堺区向陵西町三丁'],
     ['下関市 一の宮町 ２丁目', '山口県下関市一の宮町二丁目'],
     ['鹿児島市城山町照国公園', '鹿児島県鹿児島市城山町'],
+    ['新宿区内藤町店舗駐車場', '東京都新宿区内藤町'],
+    ['鹿児島市城山町甲の路上', '鹿児島県鹿児島市城山町'],
     ['新宿区ありえない町', '東京都新宿区'],
   ])('%s is %s', (words, address) => {
     expect(read(`6月6日、${words}で火災が発生しました。`).place).toEqual({ address });
@@ -72,6 +77,12 @@ describe('the place', () => {
     expect(
       read('本日、新宿区内に、「渋谷区宇田川町で財布をなくした」というウソの電話が入っています。').place,
     ).toEqual({ address: '東京都新宿区' });
+  });
+
+  test("somebody's home is the scene only if they are missing from it", () => {
+    const home = '新宿区内藤町にお住まいの男性が';
+    expect(read(`本日、${home}行方不明になっています。`).place.address).toBe('東京都新宿区内藤町');
+    expect(read(`本日、渋谷区で、${home}殴られました。`).place.address).toBe('東京都渋谷区');
   });
 
   test("a station's precinct is placed only where the prefecture is known", () => {
@@ -151,6 +162,11 @@ test('the summary keeps the account and the description, and nothing that follow
     'talking',
     'motorcycle',
   ]);
+});
+
+test('the summary keeps what happened afterwards, and drops a signature headed 情報配信', () => {
+  const account = '6月6日、新宿区で、女性が男につきまとわれました。その後、男は車に乗り込んだ。';
+  expect(read(`${account}\n■情報配信\n見本警察署`).summary).toBe(account);
 });
 
 test('any jumble of the words that the rules look for is read without failing', () => {

@@ -45,11 +45,14 @@ export function readText(report: ReportText, gazetteer: Gazetteer): TextReading 
   const lead = leadOf(account, title, body);
 
   const [when, where] = [toldIn(account, 'time'), toldIn(account, 'place')];
-  const told = [lead.text, toldIn(account, 'kind', 'victim'), when && toldIn(account, 'story')]
+  // A kind that offers a choice, such as のぞき・盗撮, is as coarse as a subject line.
+  const kind = toldIn(account, 'kind');
+  const [exactKind, subject] = kind.includes('・') ? ['', `${kind}\n${title}`] : [kind, title];
+  const told = [lead.text, exactKind, toldIn(account, 'victim'), when && toldIn(account, 'story')]
     .join('\n')
     .trim();
   const story = toldIn(account, null, 'story', 'kind');
-  const topic = lead.isEvent || certain ? topicOf(told, title, story) : null;
+  const topic = lead.isEvent || certain ? topicOf(told, subject, story) : null;
   const named = readVictim(`${told}\n${/子供|子ども/.exec(withoutSpeech(title))?.[0] ?? ''}`);
   const victim = named.noun || !topic?.rule.personal ? named : readVictim(story);
   const category = topic && categoryFor(topic, victim);
@@ -57,6 +60,7 @@ export function readText(report: ReportText, gazetteer: Gazetteer): TextReading 
   const timed = timePassage(account, lead.text, title);
   const stated = readTime(timed, publishedAt);
   const scene = scenePassage(account, lead.text, body);
+  const whereabouts = { prefecture, municipalityCode, served, atHome: category === 'missing_person' };
   const evidence = {
     event: `${told}\n${where}`,
     story: withoutDenials(`${told}\n${story}`),
@@ -70,7 +74,7 @@ export function readText(report: ReportText, gazetteer: Gazetteer): TextReading 
     title: topic ? redact(titleFor(topic, victim, told)) : '',
     summary: redact(lead.inTitle ? `${title}\n${account.text}`.trim() : account.text || title || body),
     ...momentOf(stated, publishedAt),
-    place: readPlace([scene, title, story], { prefecture, municipalityCode, served }, gazetteer),
+    place: readPlace([scene, title, story], whereabouts, gazetteer),
     attributes: [
       ...(WITHOUT_VICTIMS.has(category ?? '') ? [] : victim.attributes),
       ...(stated.clock ? [] : readPartOfDay(timed)),

@@ -9,12 +9,15 @@ import { HAPPENED } from '../text/notices';
 import { namedAddresses, placeAt } from '../text/place';
 import { sentencesOf, withoutSpeech } from '../text/sentences';
 import { momentOf, readTime, startOfDay } from '../text/time';
+import { townOf } from './entry';
 import type { FollowUp } from './read-follow-up';
 import { ADDS_PLACES, END_OF_MISTAKE, MISTAKE_LINE } from './wording';
 
 type Amendment = Partial<IncidentRecord>;
 
 const ABOUT_THE_CORRECTION = /訂正|誤[りっ配]|お詫び|正しい内容|続報|第.報/;
+/** A 丁目 that stands alone is one of the original's town. */
+const BARE_BLOCK = /(?<=^|[「 を])(?=\d{1,2}丁目)/m;
 
 /** What a correction says is true, without the mistake that it repeats. */
 function truthIn(note: string): string {
@@ -51,8 +54,9 @@ function correctedPlace(
 ): Amendment {
   const { address = '', listed = [address] } = record.place;
   const municipalityCode = gazetteer.locate(address, record.place)?.municipalityCode ?? undefined;
+  const spelt = truth.replace(BARE_BLOCK, townOf(record, gazetteer) ?? '');
   const named = [{ municipalityCode }, { served }]
-    .map((scope) => namedAddresses([truth], scope, gazetteer))
+    .map((scope) => namedAddresses([spelt], scope, gazetteer))
     .find((addresses) => addresses.length > 0);
   // Naming the municipality in passing does not take back the town.
   const inPassing =

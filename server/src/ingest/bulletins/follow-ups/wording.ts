@@ -76,11 +76,17 @@ export const CITATION =
 
 export const NEVER_SENT = /※?[^。\n]{0,20}配信して(?:おり|い)ません。?/;
 
+/** The words as a label: in brackets, or opening a phrase and set off from it. */
+function labelled(words: string): string {
+  return `[【(<[〈《](?:${words})[】)>\\]〉》]:?|(?:^|[ 、])[■□◆●○〇・※]?(?:${words})(?:[:) ]|$)`;
+}
+
 /** All before the last of these in a sentence is the mistake; what follows is the truth. */
 export const END_OF_MISTAKE = anyOf(
   /(?:したところ|[あの]る?ところを?|[おい]?り?ま(?:す|した)が|正しくは|ではなく|→|⇒)、?/,
-  /[【(]正[】)]|(?:^|[ 、])正:/,
+  /事[案件]については?、(?=(?:発生)?(?:場所|日時?|時[間刻])を)/,
+  new RegExp(labelled('正|(?:[訂修]正|変更)後')),
   /(?<=(?:丁目|番地?|頃|ころ|ごろ|[分時日色町)]|路上|付近)」?)(?:を|から|は)(?=[^。]{1,60}(?:[にと]訂正|の誤り))/,
 );
-export const MISTAKE_LINE = /^(?:[【(]誤[】)]|誤:)|無関係/;
+export const MISTAKE_LINE = new RegExp(`^(?:${labelled('誤り?|(?:[訂修]正|変更)前')})|無関係`);
 export const ADDS_PLACES = /のほか|の他|新たに|に加え/;

@@ -7,10 +7,13 @@ import { municipalitiesServedBy } from '../tokyo-stations';
 export interface Whereabouts extends Within {
   /** The codes of the municipalities that the sender serves, where that is known. */
   served?: string[];
+  /** Where somebody lives is the scene, as it is for a missing person. */
+  atHome?: boolean;
 }
 
-/** A name that stands for an office, a direction or somebody's home, and not for the scene. */
-const NOT_THE_SCENE = /^(?:役[所場]|長|職員|民|議|消防|警察|教育|方[面向]|在住|居住|に住|にお住|から来)/;
+/** A name that stands for an office or a direction, and not for the scene. */
+const NOT_THE_SCENE = /^(?:役[所場]|長|職員|民|議|消防|警察|教育|方[面向]|から来)/;
+const HOME = /^(?:在住|居住|に住|にお住)/;
 /** Stands in for a town's name while the gazetteer has none, so that the import can ask for them. */
 const TOWN_LIKE = /^(?![内全のでにはをとやがへ])(?:(?![のでに])[一-龥々ァ-ヶーぁ-ん\d]){1,20}/;
 
@@ -60,10 +63,11 @@ export function placeAt(addresses: string[]): StatedPlace {
 
 /** The towns named in the first passage that names any; failing that, its municipalities. */
 export function namedAddresses(passages: string[], whereabouts: Whereabouts, gazetteer: Gazetteer): string[] {
+  const { atHome } = whereabouts;
   let municipalities: Mention[] = [];
   for (const passage of passages.filter(Boolean)) {
     const mentions = mentionsIn(passage, whereabouts, gazetteer).filter(
-      ({ following }) => !NOT_THE_SCENE.test(following),
+      ({ following }) => !NOT_THE_SCENE.test(following) && (atHome || !HOME.test(following)),
     );
     const towns = mentions.filter(({ place }) => place.town);
     if (towns.length > 0) return addressesOf(towns, gazetteer);

@@ -41,6 +41,8 @@ const DATES = [
   /(?<![\d月])()()(\d{1,2})日(?=[ 、の]?(?:\([月火水木金土日]|午[前後]|\d{1,2}[時:]|未明|早朝|[朝昼夕夜]))/,
 ];
 const RELATIVE_DAY = new RegExp(Object.keys(DAYS_AGO).join('|'));
+/** An hour on some unnamed day, as in 4月上旬の午後5時, is no moment. */
+const VAGUE_DAY = /月の?(?:[上中下初]旬|末|初め|ころ|頃|ごろ)|先[日週月]|数日前/;
 const CLOCK =
   /(?:(?:午前|午後|[AP]M|夕方?|[夜晩])[ の]?)?(?<!\d)\d{1,2} ?(?:時(?!間|点)(?: ?(?:半|\d{1,2}(?!\d|丁目)))?|:\d\d)|正午/;
 const KANJI_TIME =
@@ -92,10 +94,9 @@ export function readTime(text: string, publishedAt: Date): StatedTime {
     relative !== null &&
     /^\D*[本昨]日/.test(figures) &&
     (written > publishedAt.getTime() || relative - written > STALE_DATE_MS);
-  return {
-    day: stale ? relative : (written ?? relative),
-    clock: readClockTime(CLOCK.exec(figures)?.[0] ?? ''),
-  };
+  const day = stale ? relative : (written ?? relative);
+  const isVague = day === null && VAGUE_DAY.test(figures);
+  return { day, clock: isVague ? null : readClockTime(CLOCK.exec(figures)?.[0] ?? '') };
 }
 
 /** A time without a day is its latest occurrence. A day after publication is a plan or a slip, and is left out. */

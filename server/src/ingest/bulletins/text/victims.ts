@@ -7,7 +7,8 @@ export interface Victim {
 }
 
 /** 高校生風の男 and 子供用の自転車 are not children, and 子供連れの女性 is an adult. */
-const NOT_THEM = '(?!風|くらい|ぐらい|位|の?よう|らし|っぽ|と思|用|連れ|を連れた|服|乗せ|公園|館)';
+const NOT_THEM =
+  '(?!風|くらい|ぐらい|位|の?よう|らし|っぽ|と思|用|連れ|を連れた|服|乗せ|公園|遊園|施設|センター|館)';
 
 function group(attribute: Attribute | null, noun: string, wording: string) {
   return { attribute, noun, wording: new RegExp(`(?:${wording})${NOT_THEM}`) };
