@@ -2,12 +2,13 @@ import { BIZUDPGothic_400Regular } from '@expo-google-fonts/biz-udpgothic/400Reg
 import { BIZUDPGothic_700Bold } from '@expo-google-fonts/biz-udpgothic/700Bold';
 import MaterialIcons from '@expo/vector-icons/MaterialIcons';
 import { BROWSER_FONTS } from '@machiakari/core/typeface';
+import type { FontSource } from 'expo-font';
 import { Platform, type TextStyle } from 'react-native';
 
 const inBrowser = Platform.OS === 'web';
 
 /** What a phone loads from its bundle. At megabytes each they are too much for a browser, which gets slices. */
-export const FONT_FILES: Record<string, number> = inBrowser
+export const FONT_FILES: Record<string, FontSource> = inBrowser
   ? {}
   : {
       BIZUDPGothicRegular: BIZUDPGothic_400Regular,
