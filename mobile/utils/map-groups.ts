@@ -11,7 +11,7 @@ import { extentOf, sameSpot, totalOf, type Speck } from './map-specks';
 const WORLD: Bbox = [-180, -90, 180, 90];
 
 /** Points between two pins or two counts, and how many more each digit of a long count needs. */
-const SPACING = { pins: 51, counts: TOUCH_TARGET, perDigit: 11 };
+const SPACING = { pins: 56, counts: TOUCH_TARGET, perDigit: 11 };
 
 /** A larger group is only counted, since one pin would say too little about it. */
 const MOST_BEHIND_A_PIN = 9;

@@ -27,7 +27,7 @@ export function Headline({ incident, caption, href = `/incident/${incident.id}` 
           <Text kind="caption" numberOfLines={1}>
             {caption}
           </Text>
-          <Text kind="secondary" tone="text" bold numberOfLines={1}>
+          <Text kind="secondary" tone="text" bold numberOfLines={2}>
             {title}
           </Text>
         </View>

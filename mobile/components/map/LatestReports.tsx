@@ -1,12 +1,17 @@
 import type { IncidentFilter } from '@machiakari/core/api/incident-filter';
+import type { Incident } from '@machiakari/core/api/incidents';
 import { briefDay } from '@machiakari/core/dates-in-words';
-import { incidentPlace } from '@machiakari/core/incident-in-words';
 import { StyleSheet, View } from 'react-native';
 import { useIncidentPages } from '@/hooks/use-incidents';
 import { useLanguage } from '@/hooks/use-words';
 import { Headline } from './Headline';
 
 const SHOWN = 2;
+
+const prefectureOf = ({ prefecture, placeEn }: Incident) => ({
+  ja: prefecture,
+  en: placeEn.split(', ').at(-1),
+});
 
 /** The national view has only counts, so its newest reports float over the continent, where they hide nothing. */
 export function LatestReports({ filter }: { filter: IncidentFilter }) {
@@ -19,7 +24,7 @@ export function LatestReports({ filter }: { filter: IncidentFilter }) {
         <Headline
           key={incident.id}
           incident={incident}
-          caption={`${briefDay(incident.datedAt, language)} · ${incidentPlace(incident, language)}`}
+          caption={`${briefDay(incident.datedAt, language)} · ${prefectureOf(incident)[language]}`}
         />
       ))}
     </View>

@@ -7,6 +7,8 @@ import { Button, type Action } from './Button';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 
+const LONGEST_BESIDE_ACTION = 55;
+
 interface Props {
   text: string;
   icon?: IconName;
@@ -20,7 +22,7 @@ export function Notice({ text, icon, warning, action }: Props) {
   useAnnouncement(warning ? text : null);
   return (
     <View role={warning ? 'alert' : undefined} style={[styles.notice, warning && styles.warning]}>
-      <View style={styles.remark}>
+      <View style={[styles.remark, text.length > LONGEST_BESIDE_ACTION && styles.wholeRow]}>
         <Icon
           name={icon ?? (warning ? 'error-outline' : 'info-outline')}
           size={18}
@@ -59,6 +61,7 @@ const sheets = themed((theme) => ({
   },
   warning: { backgroundColor: theme.warningTint },
   remark: { flexGrow: 1, flexShrink: 1, flexBasis: 220, flexDirection: 'row', gap: 8, paddingVertical: 10 },
+  wholeRow: { flexBasis: '100%' },
   text: { flex: 1 },
   action: { maxWidth: '100%' },
 }));
