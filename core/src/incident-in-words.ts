@@ -75,5 +75,5 @@ export function incidentInEnglish(incident: Incident): string {
       .map((attribute) => attributeLabel(attribute, 'en').toLowerCase());
     return labels.length > 0 ? `${heading}: ${labels.join(', ')}.` : [];
   });
-  return [`${categoryOf(category).en}, reported in ${placeEn}.`, ...facts].join(' ');
+  return [`${categoryOf(category).en}, reported in ${placeEn}.`, ...facts].join('\n');
 }
