@@ -2,7 +2,7 @@ import { setImmediate } from 'node:timers/promises';
 
 const TURN_MS = { least: 10, most: 100 };
 
-let queue: Promise<unknown> = Promise.resolve();
+let queue = Promise.resolve(0);
 
 /** A turn lasts as long as the round of other work before it, so that a busy server still finishes its long walks. */
 async function waitOneRound(): Promise<number> {
