@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import type { Db } from '../../db/connect';
+import { latestSeq } from '../../incidents/import-order';
 import type { SourceTables } from '../tables';
 
 type Facet = SourceTables['source_holdings']['facet'];
@@ -25,15 +26,16 @@ export const NO_HOLDINGS: Holdings = {
   prefectures: 0,
 };
 
-/** By source name, within the prefecture of an area or else in the whole country. */
-export async function loadHoldings(db: Db, area?: string): Promise<Map<string, Holdings>> {
+type BySource = ReadonlyMap<string, Holdings>;
+
+async function sumHoldings(db: Db, prefecture: string): Promise<BySource> {
   const { rows } = await sql<{ name: string; facet: Facet; tallies: Tally[]; prefectures: number }>`
     select name, facet, json_agg(json_build_object('value', value, 'records', records, 'newestAt', newest)) as tallies,
       (select count(distinct prefecture_code) from source_holdings as anywhere
         where anywhere.source_id = sources.id and anywhere.facet = 'category') as prefectures
     from (
       select source_id, facet, value, sum(records) as records, date_part('epoch', max(newest_at)) * 1000 as newest
-      from source_holdings where ${area ? sql`prefecture_code = ${area.slice(0, 2)}` : true}
+      from source_holdings where ${prefecture ? sql`prefecture_code = ${prefecture}` : true}
       group by 1, 2, 3 having sum(records) > 0
     ) as tallies join sources on sources.id = source_id
     group by sources.id, facet order by name`.execute(db);
@@ -41,6 +43,20 @@ export async function loadHoldings(db: Db, area?: string): Promise<Map<string, H
   for (const { name, facet, tallies, prefectures } of rows)
     all.set(name, { ...NO_HOLDINGS, ...all.get(name), [facet]: tallies, prefectures });
   return all;
+}
+
+const summed = new WeakMap<Db, Map<string, { seq: number; holdings: BySource }>>();
+
+/** By source name, within the prefecture of an area or else in the whole country. Kept until the next import. */
+export async function loadHoldings(db: Db, area = ''): Promise<BySource> {
+  const prefecture = area.slice(0, 2);
+  const kept = summed.get(db) ?? summed.set(db, new Map()).get(db)!;
+  const seq = await latestSeq(db);
+  const known = kept.get(prefecture);
+  if (known?.seq === seq) return known.holdings;
+  const holdings = await sumHoldings(db, prefecture);
+  kept.set(prefecture, { seq, holdings });
+  return holdings;
 }
 
 /** Files hold a few rows from before their own time, which must not pass for having that time too. */
