@@ -99,6 +99,8 @@ export function labelLayers(colours: MapColours, language: Language): LayerSpeci
     {
       ...pointsOf('prefecture', 'prefectures'),
       ...text(colours.areaText, { 'text-font': BOLD_FONTS, 'text-size': byZoom(4, 12, 8, 15) }),
+      // From farther out the counts cover the land, and only scraps of these names would show.
+      minzoom: 4.5,
       maxzoom: 8,
     },
   ];
