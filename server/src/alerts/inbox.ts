@@ -4,6 +4,8 @@ import type { Db } from '../db/connect';
 import { incidentRowId, presentIncident, selectIncidents } from '../incidents/rows';
 import type { Services } from '../services';
 
+const NEWEST_FIRST = sql`sent_at desc, incident_id desc`;
+
 function inRounds(since: number, upTo: number) {
   return sql<boolean>`(select seq > ${since} and seq <= ${upTo} from alert_rounds where alert_rounds.id = round_id)`;
 }
@@ -20,17 +22,22 @@ interface Stretch {
 /** A member's notifications, newest first, without those whose incident has been withdrawn. */
 export async function listInbox(db: Db, userId: string, stretch: Stretch): Promise<InboxItem[]> {
   const { since = 0, upTo, firstSentAt = new Date(0), after = ['infinity', 0], limit } = stretch;
-  const rows = await selectIncidents(db)
-    .innerJoin('notifications', 'notifications.incident_id', 'incidents.id')
-    .select(['notifications.id as notification_id', 'watch_id', 'sent_at', 'read_at'])
-    .select(sql<string | null>`(select name from watches where watches.id = watch_id)`.as('watch_name'))
+  // Sorted before the join, which the offset keeps so. Else every incident of a long Inbox is read for each page.
+  const newestFirst = db
+    .selectFrom('notifications')
+    .select(['id', 'watch_id', 'incident_id', 'round_id', 'sent_at', 'read_at'])
     .where('user_id', '=', userId)
     .where('sent_at', '>=', firstSentAt)
     .where(sql<boolean>`(sent_at, incident_id) < (${after[0]}, ${after[1]})`)
+    .orderBy(NEWEST_FIRST)
+    .offset(sql.lit(0));
+  const rows = await selectIncidents(db)
+    .innerJoin(newestFirst.as('notifications'), 'notifications.incident_id', 'incidents.id')
+    .select(['notifications.id as notification_id', 'watch_id', 'sent_at', 'read_at'])
+    .select(sql<string | null>`(select name from watches where watches.id = watch_id)`.as('watch_name'))
     .where(inRounds(since, upTo))
     .where('status', '<>', 'withdrawn')
-    .orderBy('sent_at', 'desc')
-    .orderBy('incident_id', 'desc')
+    .orderBy(NEWEST_FIRST)
     .limit(limit)
     .execute();
   return rows.map((row) => ({
