@@ -23,7 +23,7 @@ export function setUpImports({ towns = true } = {}) {
     stored: async () =>
       (await selectIncidents(imports.server.db).orderBy('id').execute()).map(presentIncident),
     query: async (text) => (await imports.server.services.pool.query(text)).rows,
-    clear: () => imports.query('delete from incidents'),
+    clear: () => imports.query('with forgotten as (delete from bulletin_ledger) delete from incidents'),
   };
   beforeAll(async () => {
     imports.server = await startTestServer({ duties: ['api'] });

@@ -11,6 +11,14 @@ export function quote(value: string): string {
   return JSON.stringify(value.length > SHOWN_LENGTH ? `${value.slice(0, SHOWN_LENGTH)}…` : value);
 }
 
+/** What becomes of a row whose reading threw. Any error but a BadRow ends the import. */
+export function failedReading({ line, cells }: { line: number; cells?: string[] }, error: unknown): Reading {
+  if (!(error instanceof BadRow)) throw error;
+  return cells && isRemark(cells)
+    ? { outcome: 'skipped', line, reason: 'a total or a footnote' }
+    : { outcome: 'rejected', line, reason: error.message };
+}
+
 /** Gives each row its outcome. `read` returns the record or the reason to skip the row, or throws a BadRow. */
 export async function* readEach<Row extends { line: number; cells?: string[] }>(
   rows: AsyncIterable<Row>,
@@ -24,10 +32,7 @@ export async function* readEach<Row extends { line: number; cells?: string[] }>(
         ? { outcome: 'skipped', line, reason: record.skip }
         : { outcome: 'record', line, record };
     } catch (error) {
-      if (!(error instanceof BadRow)) throw error;
-      yield row.cells && isRemark(row.cells)
-        ? { outcome: 'skipped', line, reason: 'a total or a footnote' }
-        : { outcome: 'rejected', line, reason: error.message };
+      yield failedReading(row, error);
     }
   }
 }

@@ -170,3 +170,27 @@ test('versions of a record give the same result in any order and any split into 
     { numRuns: 15 },
   );
 });
+
+const bulletin = (id, days, summary, more = {}) =>
+  JSON.stringify({ id, sourceName: '見本市', publishedAt: daysAgo(days), summary, ...more });
+const REPORT = bulletin(1, 3, '本日、新宿区西新宿2丁目で、女性がバッグをひったくられました。');
+const ARREST = bulletin(2, 1, '新宿区西新宿2丁目で発生したひったくり事件については、犯人を検挙しました。');
+
+test.each([
+  ['after its original', [REPORT, ARREST]],
+  ['before its original', [ARREST, REPORT]],
+  ['above its original', [`${ARREST}\n${REPORT}`]],
+])('a closure of text alone, imported %s, resolves it', async (_order, files) => {
+  for (const file of files) await load(file);
+  expect(await stored()).toMatchObject([{ status: 'resolved', summary: expect.stringContaining('女性') }]);
+  expect(await load(REPORT)).toMatchObject({ unchanged: 1 });
+});
+
+test('a closure of text alone does not alert, nor bring back what was withdrawn', async () => {
+  await load(ARREST);
+  expect(await query('select is_news from incidents')).toEqual([{ is_news: false }]);
+  await load(REPORT);
+  await load(JSON.stringify({ ...JSON.parse(REPORT), withdrawn: true }));
+  await load(ARREST);
+  expect(await query('select status from incidents')).toEqual([{ status: 'withdrawn' }]);
+});

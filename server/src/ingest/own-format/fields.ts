@@ -47,6 +47,7 @@ const LENGTHS = {
   statusNote: 2000,
   attributes: 2000,
 };
+const UNSTORABLE = /[\0\p{Cs}]/gu;
 const YES = ['true', '1', 'yes', 'y', 'はい', '○'];
 const NO = ['false', '0', 'no', 'n', 'いいえ', '×'];
 
@@ -81,7 +82,7 @@ function missing(field: OwnField): never {
 }
 
 function text(cell: OwnCells, field: keyof typeof LENGTHS): string {
-  const value = cell(field).normalize('NFC');
+  const value = cell(field).replace(UNSTORABLE, '').normalize('NFC');
   if (value.length > LENGTHS[field]) throw new BadRow(`${field} is longer than ${LENGTHS[field]} characters`);
   return value;
 }

@@ -1,10 +1,17 @@
-import { BadRow, readEach } from '../bad-row';
+import { takeTurn } from '../../db/locks';
+import { BadRow, failedReading } from '../bad-row';
+import { entryOf, type Entry } from '../bulletins/follow-ups/entry';
+import { Intake } from '../bulletins/follow-ups/intake';
+import { readFollowUp } from '../bulletins/follow-ups/read-follow-up';
 import { readText } from '../bulletins/read-text';
 import { readDescription } from '../descriptions/read-description';
 import { fingerprint } from '../fingerprint';
-import type { IncidentRecord, ReadContext, Reader } from '../reader';
+import type { IncidentRecord, ReadContext, Reader, Reading } from '../reader';
+import { redact } from '../redact';
 import { Columns, foldHeader, type Layout } from '../tables/columns';
 import { readFields, type OwnCells, type OwnField } from './fields';
+
+type Given = ReturnType<typeof readFields>;
 
 const LAYOUT: Layout<OwnField> = {
   id: ['id'],
@@ -46,11 +53,10 @@ export const ownFormatReader: Reader = {
   },
 
   async *read(document, context) {
-    if (document.kind === 'json')
-      yield* readEach(document.items, ({ value }) => readRecord(cellsOf(value), context));
+    if (document.kind === 'json') yield* readRows(document.items, ({ value }) => cellsOf(value), context);
     if (document.kind !== 'table') return;
     const columns = new Columns(document.header, LAYOUT).require(...REQUIRED);
-    yield* readEach(document.rows, ({ cells }) => readRecord(columns.of(cells), context));
+    yield* readRows(document.rows, ({ cells }) => columns.of(cells), context);
   },
 };
 
@@ -72,11 +78,49 @@ function cellsOf(item: unknown): OwnCells {
   };
 }
 
-function readRecord(
-  cell: OwnCells,
-  { gazetteer, now, options }: ReadContext,
-): IncidentRecord | { skip: string } {
-  const given = readFields(cell, now);
+async function* readRows<Row extends { line: number }>(
+  rows: AsyncIterable<Row>,
+  cellsIn: (row: Row) => OwnCells,
+  context: ReadContext,
+): AsyncIterable<Reading> {
+  const intakes = new Map<string, Intake>();
+  for await (const row of rows) {
+    const { line } = row;
+    try {
+      const given = readFields(cellsIn(row), context.now);
+      const record = readRecord(given, context);
+      const entry = ledgerEntry(given, record, context);
+      if (entry) {
+        // One lock for all sources, since two files may name the same ones in opposite orders.
+        if (intakes.size === 0) await takeTurn(context.tx, 'bulletins');
+        const intake = intakes.get(given.sourceName) ?? new Intake(given.sourceName, context);
+        intakes.set(given.sourceName, intake);
+        await intake.add(line, entry);
+      } else if (record) yield { outcome: 'record', line, record };
+      else yield { outcome: 'skipped', line, reason: 'has no category, and its text tells of no incident' };
+    } catch (error) {
+      yield failedReading(row, error);
+    }
+  }
+  for (const intake of intakes.values()) yield* intake.readings();
+}
+
+/** A record of text alone is a bulletin: it may follow up another, or be followed up. */
+function ledgerEntry(
+  given: Given,
+  record: IncidentRecord | null,
+  { gazetteer, options }: ReadContext,
+): Entry | null {
+  if (given.category || given.point || given.address || given.statusNote) return null;
+  const { id: key, sourceName, title, summary: body, publishedAt, state } = given;
+  const url = given.sourceUrl || options.sourceUrl;
+  const bulletin = { ...options, sourceName, key, sender: '', title, body, publishedAt, url };
+  const followUp = state ? null : readFollowUp(bulletin, gazetteer);
+  const told = followUp ?? (record && { ...record, title: redact(record.title) });
+  return told && entryOf(bulletin, told, gazetteer);
+}
+
+function readRecord(given: Given, { gazetteer, options }: ReadContext): IncidentRecord | null {
   const { id, sourceName, title, summary, publishedAt, occurred, point, address, precision, state } = given;
   const within = { prefecture: options.prefecture, municipalityCode: options.municipalityCode };
   const hasPlace = Boolean(point ?? address);
@@ -89,7 +133,7 @@ function readRecord(
   // A withdrawn record is never shown, so any category will do for it.
   const category =
     given.category || options.category || read?.category || (state === 'withdrawn' && 'daily_life');
-  if (!category) return { skip: 'has no category, and its text tells of no incident' };
+  if (!category) return null;
   const place = hasPlace ? { ...(address && { ...within, address }), point } : read?.place;
   return {
     sourceName,

@@ -27,7 +27,9 @@ export async function matchStored(tx: Db, importId?: number): Promise<OutcomeCou
     select staged.ordinal, incidents.id, incidents.location_precision, incidents.status,
       case
         when incidents.added_by = ${importId ?? null} then 'repeated'
-        when staged.versioned and staged.published_at < incidents.published_at then 'outdated'
+        when staged.versioned and staged.published_at < incidents.published_at
+          -- The row may be a follow-up's stand-in, which is later than its original without being a newer version.
+          and (staged.former_keys[1] is null or incidents.status = 'withdrawn') then 'outdated'
         when (staged.content_hash, staged.status) = (incidents.content_hash, incidents.status) then 'unchanged'
         else 'updated'
       end as outcome

@@ -1,8 +1,8 @@
 import { DAY_MS, MINUTE_MS, jstDay } from '@machiakari/core/time';
 import type { Gazetteer } from '../../../places/gazetteer';
 import type { IncidentRecord } from '../../reader';
-import { fingerprint, recordOf, type Bulletin } from '../bulletin';
-import { readFollowUp, type FollowUp, type Reference } from './read-follow-up';
+import { fingerprint, type Bulletin } from '../bulletin';
+import type { FollowUp, Reference } from './read-follow-up';
 
 /** What is remembered of one bulletin: either the incident that it reports or what it follows up. */
 export interface Entry {
@@ -63,8 +63,7 @@ function marksSought(
   return sent.concat(narrowest);
 }
 
-/** Null for a notice. */
-export function entryOf(bulletin: Bulletin, gazetteer: Gazetteer): Entry | null {
+export function entryOf(bulletin: Bulletin, told: FollowUp | IncidentRecord, gazetteer: Gazetteer): Entry {
   const { key, sender, publishedAt: sentAt, revisedAt = sentAt, undated } = bulletin;
   const offers = [sentMark(sender, sentAt)];
   const entry: Entry = {
@@ -79,13 +78,15 @@ export function entryOf(bulletin: Bulletin, gazetteer: Gazetteer): Entry | null 
     seeks: [],
   };
 
-  const followUp = readFollowUp(bulletin, gazetteer);
-  if (followUp) {
-    const sought = followUp.references.flatMap((reference) => marksSought(reference, entry, gazetteer));
-    return { ...entry, id: `follow-up:${key}`, followUp, seeks: [...new Set([`key:${key}`, ...sought])] };
+  if ('references' in told) {
+    const sought = told.references.flatMap((reference) => marksSought(reference, entry, gazetteer));
+    return {
+      ...entry,
+      id: `follow-up:${key}`,
+      followUp: told,
+      seeks: [...new Set([`key:${key}`, ...sought])],
+    };
   }
-  const record = recordOf(bulletin, gazetteer);
-  if (!record) return null;
-  const marks = eventMarks(record, sender, [record.occurredAt ?? sentAt, sentAt], gazetteer);
-  return { ...entry, record, offers: offers.concat(`key:${key}`, ...marks) };
+  const marks = eventMarks(told, sender, [told.occurredAt ?? sentAt, sentAt], gazetteer);
+  return { ...entry, record: told, offers: offers.concat(`key:${key}`, ...marks) };
 }

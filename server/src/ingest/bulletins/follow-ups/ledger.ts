@@ -22,6 +22,7 @@ function reviveRecord(record: IncidentRecord | null | undefined): void {
   if (!record) return;
   record.occurredAt &&= new Date(record.occurredAt);
   record.publishedAt &&= new Date(record.publishedAt);
+  if (record.status) record.status.at &&= new Date(record.status.at);
 }
 
 /** JSON has made strings of the dates. */

@@ -17,7 +17,7 @@ const FINALITY: Record<FollowUpState, number> = { corrected: 0, lifted: 1, resol
 
 function fold({ first, followUps, formerKeys }: Thread, gazetteer: Gazetteer): IncidentRecord {
   let record = first;
-  let state: FollowUpState = 'corrected';
+  let state: FollowUpState = first.status?.state === 'withdrawn' ? 'withdrawn' : 'corrected';
   const notes = new Set<string>();
   for (const { followUp, revisedAt } of followUps) {
     if (!followUp) continue;

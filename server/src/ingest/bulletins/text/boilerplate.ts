@@ -37,7 +37,7 @@ export const ADVICE_HEADING =
 
 /** Advice even among a caller's quoted lines, which may well end in ください themselves. */
 export const PLAIN_ADVICE =
-  /(?:^※|通報|110番|指導|助けを求|注意|施錠|留守番電話|相談)[^「」]{0,40}(?:ください|下さい|ましょう|願い)/;
+  /(?:通報|110番|指導|助けを求|注意|施錠|留守番電話|相談)[^「」]{0,40}(?:ください|下さい|ましょう|願い)/;
 
 export const ADVICE = anyOf(
   /ください|下さい|ましょう|お願い(?:し|いた|致|申)|願います/,
