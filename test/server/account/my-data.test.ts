@@ -109,7 +109,15 @@ const WAYS = {
 test.each(Object.keys(WAYS))(
   'deletion %s leaves no row, and a later process removes the photo files',
   async (way) => {
-    const traces = [member.id, (await member.get('/me')).body.emailHash, 'my-phone', post.id, post.note];
+    const [watch] = (await member.get('/watches')).body.items;
+    const traces = [
+      member.id,
+      watch.id,
+      (await member.get('/me')).body.emailHash,
+      'my-phone',
+      post.id,
+      post.note,
+    ];
     expect(await tablesMentioning(traces)).toEqual(expect.arrayContaining(await memberTables()));
 
     await WAYS[way]();

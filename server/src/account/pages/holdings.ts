@@ -26,7 +26,7 @@ export const HOLDINGS: (Holding & { tables: (keyof Tables)[] })[] = [
     kept: { ja: 'その端末でサインアウトするまで', en: 'until that device signs out' },
   },
   {
-    tables: ['watches'],
+    tables: ['watches', 'watch_visits'],
     name: { ja: '見守り', en: 'Watches' },
     content: {
       ja: '名前、中心の正確な位置、半径、種類、通知方法、作成・変更した日時と最後に開いた日時。自宅や学校の場所がわかることがあるため、ほかの利用者やモデレーターには表示しません。',
