@@ -110,6 +110,7 @@ test.each(Object.keys(WAYS))(
   'deletion %s leaves no row, and a later process removes the photo files',
   async (way) => {
     const [watch] = (await member.get('/watches')).body.items;
+    await member.post(`/watches/${watch.id}/seen`);
     const traces = [
       member.id,
       watch.id,
