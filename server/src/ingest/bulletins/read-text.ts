@@ -17,6 +17,8 @@ export interface ReportText extends Whereabouts {
   publishedAt: Date;
   /** The text is known to concern an incident, so it is never taken for a notice. */
   certain?: boolean;
+  /** Its place is known already, so none is looked for. */
+  hasPlace?: boolean;
 }
 
 type TextReading = Pick<
@@ -74,7 +76,7 @@ export function readText(report: ReportText, gazetteer: Gazetteer): TextReading 
     title: topic ? redact(titleFor(topic, victim, told)) : '',
     summary: redact(lead.inTitle ? `${title}\n${account.text}`.trim() : account.text || title || body),
     ...momentOf(stated, publishedAt),
-    place: readPlace([scene, title, story], whereabouts, gazetteer),
+    place: report.hasPlace ? {} : readPlace([scene, title, story], whereabouts, gazetteer),
     attributes: [
       ...(WITHOUT_VICTIMS.has(category ?? '') ? [] : victim.attributes),
       ...(stated.clock ? [] : readPartOfDay(timed)),

@@ -128,7 +128,7 @@ function readRecord(given: Given, { gazetteer, options }: ReadContext): Incident
   const isComplete = given.category && title && occurred && hasPlace && given.attributes;
   const read = isComplete
     ? undefined
-    : readText({ title, body: summary, publishedAt, certain, ...within }, gazetteer);
+    : readText({ title, body: summary, publishedAt, certain, hasPlace, ...within }, gazetteer);
 
   // A withdrawn record is never shown, so any category will do for it.
   const category =
