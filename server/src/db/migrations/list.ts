@@ -8,7 +8,6 @@ import { watches } from './007-watches';
 import { clips } from './008-clips';
 import { posts } from './009-posts';
 import { editions } from './010-editions';
-import { search } from './011-search';
 
 /** In order. A released migration is never edited: a change to the schema is a new one at the end. */
 export const MIGRATIONS: Record<string, string> = {
@@ -22,5 +21,4 @@ export const MIGRATIONS: Record<string, string> = {
   '008-clips': clips,
   '009-posts': posts,
   '010-editions': editions,
-  '011-search': search,
 };

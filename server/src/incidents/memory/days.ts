@@ -17,12 +17,14 @@ const COLUMNS = [...MEASURES, ...CODES];
 /** The unit of `spread`, which is how far from its spot an incident's listed towns may lie. */
 export const SPREAD_DEGREES = 0.001;
 
+type Measures = Record<(typeof MEASURES)[number], Float64Array>;
+type Codes = Record<(typeof CODES)[number], Int32Array>;
+
 /** The incidents dated on one day in Japan, column by column, from west to east. */
-export type Day = { startMs: number; widestSpread: number } & Record<
-  (typeof MEASURES)[number],
-  Float64Array
-> &
-  Record<(typeof CODES)[number], Int32Array>;
+export interface Day extends Measures, Codes {
+  startMs: number;
+  widestSpread: number;
+}
 
 /** What some imports have done to the incidents. */
 export class Changes {

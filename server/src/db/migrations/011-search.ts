@@ -1,1 +1,0 @@
-export const search = `select 1`;
