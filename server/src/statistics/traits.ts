@@ -6,6 +6,7 @@ import type { AvatarSlot } from '@machiakari/core/avatars/spec';
 import { capitalised } from '@machiakari/core/avatars/words';
 import type { Localised } from '@machiakari/core/language';
 import type { Tally } from '../incidents/tally';
+import { lazyPer } from '../places/lazy';
 import { commonestFirst, sumByKey } from './sums';
 
 const CLOTHING: AvatarSlot[] = ['hat', 'top', 'bottom', 'accessory'];
@@ -17,14 +18,19 @@ export function attributesIn({ byAttribute }: Tally, group: AttributeGroup): Cou
   );
 }
 
-/** An item's id is `shape:colour`. */
-const ID_PARTS = { shape: [0, SHAPES], colour: [1, ITEM_COLOURS] } as const;
+const NAMES = { shape: SHAPES, colour: ITEM_COLOURS };
 
-function itemsBy(part: keyof typeof ID_PARTS, slots: AvatarSlot[], { byItem }: Tally): Counted[] {
-  const [position, names] = ID_PARTS[part];
+/** An item's id is `shape:colour`. A national page meets thousands of them, and the same ones each time. */
+const partsOf = lazyPer((id: string) => {
+  const [shape = '', colour = ''] = id.split(':');
+  return { shape, colour, slot: itemOf(id)?.shape.slot };
+});
+
+function itemsBy(part: keyof typeof NAMES, slots: AvatarSlot[], { byItem }: Tally): Counted[] {
+  const names = NAMES[part];
   const sums = sumByKey(byItem, (id) => {
-    const code = id.split(':')[position] ?? '';
-    return slots.some((slot) => slot === itemOf(id)?.shape.slot) && names.has(code) && code;
+    const { slot, [part]: code } = partsOf(id);
+    return slot && slots.includes(slot) && names.has(code) && code;
   });
   return commonestFirst(sums, (code) => {
     const { ja, en }: Localised = names.get(code)!;
