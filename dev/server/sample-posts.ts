@@ -1,6 +1,6 @@
 import type { PostType } from '@machiakari/core/api/posts';
 import { pointAway } from '@machiakari/core/geo';
-import { DAY_MS, HOUR_MS } from '@machiakari/core/time';
+import { DAY_MS } from '@machiakari/core/time';
 import { createPost } from '@machiakari/server/posts/authoring';
 import type { Services } from '@machiakari/server/services';
 import sharp from 'sharp';
@@ -69,7 +69,7 @@ export async function addSamplePosts(services: Services): Promise<void> {
       .returning('id')
       .executeTakeFirstOrThrow();
     for (const [type, { note, drawing }] of Object.entries(SAMPLES)) {
-      const postedAt = new Date(now.getTime() - share() * 20 * HOUR_MS);
+      const postedAt = new Date(now.getTime() - (1 + 4 * share()) * DAY_MS);
       await createPost(
         { ...services, clock: () => postedAt },
         { id, suspendedAt: null },
